@@ -1,0 +1,30 @@
+import { fileURLToPath } from 'node:url';
+
+const configFile = fileURLToPath(new URL('app/babel.config.js', import.meta.url));
+
+// These packages ship ES modules or JSX, which Jest must compile as Metro does.
+const UNCOMPILED = [
+  '[^/]*react-native[^/]*',
+  '@[^/]+/[^/]*react-native[^/]*',
+  '@react-navigation',
+  '@reduxjs',
+  'flatbush',
+  'flatqueue',
+  'immer',
+  'kdbush',
+  'react-redux',
+  'standard-navigation',
+  'supercluster',
+];
+
+export default {
+  preset: '@react-native/jest-preset',
+  resolver: 'react-native-reanimated/jest/resolver',
+  roots: ['app', 'dev', 'e2e/phone', 'packages'],
+  testMatch: ['<rootDir>/{app,e2e/phone}/**/*.test.{js,jsx}'],
+  testTimeout: 60_000,
+  transform: { '\\.(m?js|jsx|tsx?)$': ['babel-jest', { configFile }] },
+  transformIgnorePatterns: [`node_modules/(?!(${UNCOMPILED.join('|')})/)`],
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/app/test/setup.js'],
+};
