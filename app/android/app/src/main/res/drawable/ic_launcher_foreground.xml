@@ -1,0 +1,23 @@
+<?xml version="1.0" encoding="utf-8"?>
+<vector xmlns:android="http://schemas.android.com/apk/res/android"
+    android:width="108dp"
+    android:height="108dp"
+    android:viewportWidth="128"
+    android:viewportHeight="128">
+    <group android:translateX="32" android:translateY="32">
+        <path
+            android:fillColor="@color/lamp"
+            android:pathData="M22.5,32 a9.5,9.5 0 1,0 19,0 a9.5,9.5 0 1,0 -19,0 z" />
+        <path
+            android:pathData="M18,19 a19,19 0 0,0 0,26 M46,19 a19,19 0 0,1 0,26"
+            android:strokeColor="#FFFFFF"
+            android:strokeLineCap="round"
+            android:strokeWidth="4" />
+        <path
+            android:pathData="M10.5,12.5 a29,29 0 0,0 0,39 M53.5,12.5 a29,29 0 0,1 0,39"
+            android:strokeAlpha="0.4"
+            android:strokeColor="#FFFFFF"
+            android:strokeLineCap="round"
+            android:strokeWidth="4" />
+    </group>
+</vector>
