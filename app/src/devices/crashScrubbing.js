@@ -36,10 +36,9 @@ const scrubReport = report => ({
   exception: { values: report.exception?.values?.map(scrubException) ?? [] },
 });
 
-/** Options for `Sentry.init`, on the phone and in the browser. With no DSN nothing is sent. */
+/** Options for `Sentry.init`, on the phone and in the browser. */
 export const crashReportOptions = dsn => ({
-  dsn: dsn || undefined,
-  enabled: Boolean(dsn),
+  dsn,
   sendDefaultPii: false,
   sendClientReports: false,
   maxBreadcrumbs: 0,

@@ -1,0 +1,23 @@
+import { Linking } from 'react-native';
+import BackgroundGeolocation from 'react-native-background-geolocation';
+import { getBatteryLevel } from 'react-native-device-info';
+import { knownOrNull } from './known.js';
+import { isAndroid } from './platform.js';
+
+const { deviceSettings } = BackgroundGeolocation;
+
+// iOS lets an app open only its own page, and some Android makers leave out the others.
+const openAndroidPage = open =>
+  isAndroid() ? open().catch(() => Linking.openSettings()) : Linking.openSettings();
+
+export const power = {
+  batteryLevel: async () => knownOrNull(await getBatteryLevel()),
+  isRestricted: async () => isAndroid() && !(await deviceSettings.isIgnoringBatteryOptimizations()),
+  isSaving: () => BackgroundGeolocation.isPowerSaveMode(),
+  openRestrictionSettings: () =>
+    openAndroidPage(async () =>
+      deviceSettings.show(await deviceSettings.showIgnoreBatteryOptimizations()),
+    ),
+  openSaverSettings: () =>
+    openAndroidPage(() => Linking.sendIntent('android.settings.BATTERY_SAVER_SETTINGS')),
+};
