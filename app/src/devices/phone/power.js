@@ -4,7 +4,10 @@ import { getBatteryLevel } from 'react-native-device-info';
 import { knownOrNull } from './known.js';
 import { isAndroid } from './platform.js';
 
-const { deviceSettings } = BackgroundGeolocation;
+async function openBatteryPage() {
+  const request = await BackgroundGeolocation.deviceSettings.showIgnoreBatteryOptimizations();
+  await BackgroundGeolocation.deviceSettings.show(request);
+}
 
 // iOS lets an app open only its own page, and some Android makers leave out the others.
 const openAndroidPage = open =>
@@ -12,12 +15,10 @@ const openAndroidPage = open =>
 
 export const power = {
   batteryLevel: async () => knownOrNull(await getBatteryLevel()),
-  isRestricted: async () => isAndroid() && !(await deviceSettings.isIgnoringBatteryOptimizations()),
+  isRestricted: async () =>
+    isAndroid() && !(await BackgroundGeolocation.deviceSettings.isIgnoringBatteryOptimizations()),
   isSaving: () => BackgroundGeolocation.isPowerSaveMode(),
-  openRestrictionSettings: () =>
-    openAndroidPage(async () =>
-      deviceSettings.show(await deviceSettings.showIgnoreBatteryOptimizations()),
-    ),
+  openRestrictionSettings: () => openAndroidPage(openBatteryPage),
   openSaverSettings: () =>
     openAndroidPage(() => Linking.sendIntent('android.settings.BATTERY_SAVER_SETTINGS')),
 };
