@@ -8,6 +8,7 @@ const UNCOMPILED = [
   '@[^/]+/[^/]*react-native[^/]*',
   '@react-navigation',
   '@reduxjs',
+  '@sentry',
   'flatbush',
   'flatqueue',
   'immer',

@@ -39,3 +39,4 @@ export const routes = {
 export { ApiError } from './errors.js';
 export { fix } from './ride.js';
 export { SOCKET_PATH, SOCKET_REFUSED, socketHello, socketMessages } from './socket.js';
+export { splitArgs } from './splitArgs.js';

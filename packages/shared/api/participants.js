@@ -118,7 +118,7 @@ export const participantRoutes = {
     path: '/events/:id/non-starters',
     roles,
     body: z.object({ participantIds, note: note.optional() }),
-    /** Those who were marked. Anyone who asked for help or has a responder coming is left alone. */
+    /** Those who were marked. Anyone who set off, asked for help or has help coming is left alone. */
     reply: z.array(participant),
     isRepeatable: true,
   },

@@ -40,6 +40,8 @@ export const ride = z.object({
       stage: z.enum(['sent', 'seen', 'coming', 'arrived']),
       responderName: z.string().nullable(),
       isReassured: z.boolean(),
+      /** What a late "I'm OK" sends to be shown on this alert. */
+      promptId: z.int(),
     })
     .nullable(),
   window: z.object({ opensAt: time, startAt: time, endAt: time, utcOffsets }),
