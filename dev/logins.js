@@ -1,0 +1,1 @@
+export const ADMIN_LOGIN = { email: 'director@example.org', password: 'lanterne-demo' };

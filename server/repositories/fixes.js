@@ -1,0 +1,76 @@
+import { queryRow, queryRows } from '../db/query.js';
+
+/**
+ * Stores an upload's fixes and what they changed in one statement, unless the participant has
+ * changed since they were read. Gives their new version, or null when nothing was stored.
+ */
+export async function saveUpload(db, participant, fixes) {
+  const {
+    id,
+    version,
+    state,
+    watch,
+    dueAt,
+    nextSeq,
+    droppedFixes,
+    battery,
+    lastContactAt,
+    isBibLocked,
+  } = participant;
+  const saved = await queryRow(
+    db,
+    {
+      name: 'saveUpload',
+      text: `WITH saved AS (
+               UPDATE participants SET state = $3, watch = $4, due_at = $5, next_seq = $6,
+                 dropped_fixes = $7, battery = $8, last_contact_at = $9, is_bib_locked = $10
+               WHERE id = $1 AND version = $2 RETURNING id, version
+             ), stored AS (
+               INSERT INTO fixes (participant_id, seq, t, lat, lon, accuracy_m, speed_mps, battery)
+               SELECT saved.id, seq, to_timestamp(t / 1000), lat, lon, "accuracyM", "speedMps", battery
+               FROM saved, json_to_recordset($11) AS fix (seq integer, t float8, lat float8,
+                 lon float8, "accuracyM" float8, "speedMps" float8, battery float8)
+               ON CONFLICT DO NOTHING
+             )
+             SELECT version FROM saved`,
+    },
+    [
+      id,
+      version,
+      state,
+      watch,
+      dueAt,
+      nextSeq,
+      droppedFixes,
+      battery,
+      lastContactAt,
+      isBibLocked,
+      JSON.stringify(fixes),
+    ],
+  );
+  return saved?.version ?? null;
+}
+
+export const listFixes = (db, participantId) =>
+  queryRows(
+    db,
+    `SELECT seq, t, lat, lon, accuracy_m, speed_mps, battery
+     FROM fixes WHERE participant_id = $1 ORDER BY seq`,
+    [participantId],
+  );
+
+/** Walks back along the primary key from the newest fix, so its cost does not grow with history. */
+export const listNewestFixes = (db, participantId, spanMs) =>
+  queryRows(
+    db,
+    `WITH newest AS (
+       SELECT t FROM fixes WHERE participant_id = $1 ORDER BY seq DESC LIMIT 1
+     ), too_old AS (
+       SELECT seq FROM fixes
+       WHERE participant_id = $1 AND t < (SELECT t FROM newest) - $2 * interval '1 ms'
+       ORDER BY seq DESC LIMIT 1
+     )
+     SELECT t, lat, lon FROM fixes
+     WHERE participant_id = $1 AND seq > coalesce((SELECT seq FROM too_old), -1) ORDER BY seq`,
+    [participantId, spanMs],
+  );

@@ -1,0 +1,11 @@
+export const systemHandlers = {
+  async getHealth(ctx) {
+    await ctx.db.query('SELECT 1');
+    return { isDetecting: ctx.detection.isRunning() };
+  },
+  getSettings: ({ config: { mapTileUrl, mapAttribution, sentryDsn } }) => ({
+    mapTileUrl,
+    mapAttribution,
+    sentryDsn,
+  }),
+};
