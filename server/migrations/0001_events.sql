@@ -17,7 +17,7 @@ CREATE TABLE admins (
 CREATE TABLE events (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   version bigint NOT NULL DEFAULT nextval('row_versions'),
-  code text NOT NULL UNIQUE,
+  code text NOT NULL CONSTRAINT one_event_per_code UNIQUE,
   name text NOT NULL,
   sport text NOT NULL,
   start_at timestamptz NOT NULL,

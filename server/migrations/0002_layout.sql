@@ -1,8 +1,25 @@
 CREATE TABLE course_lines (
   event_id uuid PRIMARY KEY REFERENCES events ON DELETE CASCADE,
-  -- [[lat, lon, elevation or null], ...]
+  -- What the rules read: [[lat, lon, elevation or null], ...]
   points json NOT NULL,
-  length_m double precision NOT NULL
+  length_m double precision NOT NULL,
+  -- What maps draw: fewer points, each followed by its metres from the start.
+  drawing json NOT NULL DEFAULT '[]',
+  waypoints json NOT NULL DEFAULT '[]',
+  piece_index integer NOT NULL DEFAULT 0
+);
+
+-- The lines of a file that holds several. Choosing one copies it to course_lines.
+CREATE TABLE course_pieces (
+  event_id uuid NOT NULL REFERENCES course_lines ON DELETE CASCADE,
+  index integer NOT NULL,
+  name text NOT NULL,
+  points json NOT NULL,
+  length_m double precision NOT NULL,
+  drawing json NOT NULL,
+  -- Just enough [lat, lon] points to tell it from the others.
+  outline json NOT NULL,
+  PRIMARY KEY (event_id, index)
 );
 
 CREATE TABLE checkpoints (

@@ -1,1 +1,13 @@
-export const rosterHandlers = {};
+import { TEMPLATE_HEADER } from '../imports/roster/columns.js';
+import { toCsv } from '../lib/csv.js';
+import { addParticipant, editParticipant, removeParticipant } from '../services/roster.js';
+import { importRoster } from '../services/rosterImport.js';
+
+export const rosterHandlers = {
+  importRoster: (ctx, { id, session, body, query }) =>
+    importRoster(ctx, session, id, { bytes: body, allAdults: query.allAdults }),
+  getRosterTemplate: () => toCsv([TEMPLATE_HEADER]),
+  addParticipant: (ctx, { id, body }) => addParticipant(ctx, id, body),
+  updateParticipant: (ctx, { id, body }) => editParticipant(ctx, id, body),
+  removeParticipant: (ctx, { id }) => removeParticipant(ctx, id),
+};
