@@ -5,6 +5,13 @@ export { rankHelpers } from './nearest.js';
 export { dangerZoneAt, nearestPlace } from './places.js';
 export { createPlan, eventStatus, isInWindow, windowOpensAt } from './plan.js';
 export { coveredM, linePositionM } from './progress.js';
+export {
+  countStillOut,
+  isLastCall,
+  looseEndsOf,
+  rollCallCategoryOf,
+  startBoardCategoryOf,
+} from './rollCall.js';
 export { standingOf } from './standing.js';
 export { advanceWatch } from './watch/advance.js';
 export { lastFixOf, NEW_WATCH, withoutPositions } from './watch/memory.js';
