@@ -6,7 +6,7 @@ export function createStore({ client, session }) {
     reducer: { [api.reducerPath]: api.reducer },
     middleware: defaults =>
       defaults({
-        thunk: { extraArgument: { client, session } },
+        thunk: { extraArgument: { client, session, openFetches: new Set() } },
         // These development checks walk all 2,000 participants on every update.
         immutableCheck: false,
         serializableCheck: false,

@@ -59,7 +59,7 @@ function Item({ icon: Icon, label, alertCount = 0, isCurrent = false, onPress })
 /** An event's sections: a rail at HQ, and a bottom bar on a phone. */
 export function SectionBar({ state, navigation, insets }) {
   const isWide = useIsWide();
-  const { data: alerts = [] } = useAlertsQuery(useEventId());
+  const { currentData: alerts = [] } = useAlertsQuery(useEventId());
   const padding = {
     paddingTop: isWide ? insets.top + space.lg : space.xs,
     paddingBottom: insets.bottom + (isWide ? space.lg : space.xs),
