@@ -1,0 +1,5 @@
+import { Screen } from '../../components/Screen.jsx';
+
+export function EventSetupScreen() {
+  return <Screen />;
+}
