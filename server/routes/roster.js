@@ -1,4 +1,4 @@
-import { TEMPLATE_HEADER } from '../imports/roster/columns.js';
+import { TEMPLATE_HEADER } from '../imports/roster/headings.js';
 import { toCsv } from '../lib/csv.js';
 import { addParticipant, editParticipant, removeParticipant } from '../services/roster.js';
 import { importRoster } from '../services/rosterImport.js';

@@ -15,7 +15,7 @@ function skipAsPresent({ row, bib, name }, holder) {
 
 export async function importRoster(ctx, session, eventId, { bytes, allAdults }) {
   const { startAt, timeZone, ageOfMajority } = await getEvent(ctx, eventId);
-  const eventDay = DateTime.fromJSDate(startAt, { zone: timeZone }).toISODate();
+  const eventDay = DateTime.fromJSDate(startAt, { zone: timeZone }).toObject();
   const file = await readInWorker('roster', bytes, { eventDay, ageOfMajority, allAdults });
 
   return withLockedEvent(ctx, eventId, async tx => {

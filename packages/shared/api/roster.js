@@ -4,8 +4,9 @@ import { optionalText, phone, requiredText } from './fields.js';
 import { participant } from './participants.js';
 
 const newParticipant = z.object({
-  bib: requiredText(20),
-  name: requiredText(120),
+  // Sign-in ignores punctuation, so a bib or name of nothing else could not be matched.
+  bib: requiredText(20).regex(/^$|[\p{L}\p{N}]/u, 'Use at least one letter or digit'),
+  name: requiredText(120).regex(/^$|\p{L}/u, 'Use at least one letter'),
   group: optionalText(60).optional(),
   phone: phone.optional(),
   isMinor: z.boolean('Say whether they are a minor'),

@@ -1,23 +1,33 @@
-import { metresAlong } from '@lanterne/shared/geo';
-import { parseXml } from '@rgrove/parse-xml';
-import { decodeBuffer } from 'encoding-sniffer';
-import { FileRefusal } from '../refusal.js';
+import { readText } from '../fileText.js';
+import { toDrawing, toOutline } from './drawing.js';
+import { EXPORT_AS_GPX, noTrack, readGpx } from './gpx.js';
+import { findPieces } from './pieces.js';
 
-const all = (node, name) =>
-  node.name === name ? [node] : (node.children ?? []).flatMap(child => all(child, name));
+const MOST_PIECES = 50;
+const MOST_WAYPOINTS = 1000;
 
-export function readCourse(bytes) {
-  const { root } = parseXml(decodeBuffer(bytes, { defaultEncoding: 'utf-8' }));
-  const points = all(root, 'trkpt').map(point => [
-    Number(point.attributes.lat),
-    Number(point.attributes.lon),
-    Number(all(point, 'ele')[0]?.text),
-  ]);
-  if (points.length < 2) throw new FileRefusal('NO_TRACK', 'No track found');
-  const along = metresAlong(points);
-  const drawing = JSON.stringify(points.map((point, index) => [...point, along[index]]));
+function toRow({ name, points, lengthM }, index) {
+  const drawing = toDrawing(points);
   return {
-    pieces: [{ points: JSON.stringify(points), lengthM: along.at(-1), drawing }],
-    waypoints: '[]',
+    name: name || `Line ${index + 1}`,
+    lengthM,
+    points: JSON.stringify(points),
+    drawing: JSON.stringify(drawing),
+    outline: JSON.stringify(toOutline(drawing)),
+  };
+}
+
+/**
+ * A GPX file's `pieces`, longest first, and its `waypoints`. Lists of points are JSON text, which
+ * the server's main thread can hand to PostgreSQL without working through them.
+ */
+export function readCourse(bytes) {
+  const { tracks, routes, waypoints } = readGpx(readText(bytes, EXPORT_AS_GPX));
+  const trackPieces = findPieces(tracks);
+  const pieces = trackPieces.length > 0 ? trackPieces : findPieces(routes);
+  if (pieces.length === 0) throw noTrack();
+  return {
+    pieces: pieces.slice(0, MOST_PIECES).map(toRow),
+    waypoints: JSON.stringify(waypoints.slice(0, MOST_WAYPOINTS)),
   };
 }
