@@ -1,0 +1,36 @@
+// Every symbol that a marker can have, from the lowest to the highest, with its width in points.
+const SIZES = {
+  arrow: 16,
+  kilometre: 8,
+  dot: 10,
+  cluster: 30,
+  zone: 24,
+  post: 24,
+  aid: 28,
+  start: 28,
+  finish: 28,
+  responder: 28,
+  me: 22,
+  stoppedCluster: 28,
+  stopped: 18,
+  chosenDot: 16,
+  handle: 44,
+  alert: 44,
+};
+const ORDER = Object.keys(SIZES);
+const SELECTION_RING = 7;
+
+export const plainSizeOf = symbol => SIZES[symbol];
+
+/** An alert's halo already has room for the ring that marks the selection. */
+export const sizeOf = ({ symbol, isSelected }) =>
+  SIZES[symbol] + (isSelected && symbol !== 'alert' ? 2 * SELECTION_RING : 0);
+
+/** A higher level covers a lower one. What is selected rises, but never above an alert. */
+export function levelOf({ symbol, isSelected }) {
+  if (!isSelected) return ORDER.indexOf(symbol);
+  return symbol === 'alert' ? ORDER.length : ORDER.indexOf('chosenDot');
+}
+
+export const DOT_LEVEL = levelOf({ symbol: 'dot' });
+export const OLD_OPACITY = 0.45;

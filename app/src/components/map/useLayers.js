@@ -1,0 +1,42 @@
+import { useMemo } from 'react';
+import { courseMarks } from './layers/courseMarks.js';
+import { draftHandles } from './layers/draft.js';
+import { fieldLayers } from './layers/field.js';
+import { arrangeLabels } from './layers/labels.js';
+import { peopleMarkers } from './layers/people.js';
+import { placeMarkers } from './layers/places.js';
+import { layoutShapes, passingShapes } from './layers/shapes.js';
+
+/** Turns what `CourseMap` is given into the `shapes`, `dots` and `markers` for one view. */
+export function useLayers(content, view, { showsPieces, dotLimit }) {
+  const { layout, dots, draft, selectedId, showsAidRadius } = content;
+  const course = layout?.course;
+
+  const fixedShapes = useMemo(
+    () => layoutShapes(layout, { selectedId, showsAidRadius, showsPieces }),
+    [layout, selectedId, showsAidRadius, showsPieces],
+  );
+  const alongCourse = useMemo(() => view && courseMarks(course, view), [course, view]);
+  const field = useMemo(
+    () => view && fieldLayers(dots, view, { selectedId, dotLimit }),
+    [dots, view, selectedId, dotLimit],
+  );
+  if (!view) return { shapes: [], dots: [], markers: [] };
+
+  const markers = [
+    ...placeMarkers(layout, view, selectedId),
+    ...field.markers,
+    ...peopleMarkers(content),
+    ...draftHandles(draft),
+  ].map(marker =>
+    marker.target && marker.target.id === selectedId
+      ? { ...marker, look: { ...marker.look, isSelected: true } }
+      : marker,
+  );
+
+  return {
+    shapes: [...fixedShapes, ...passingShapes(content)],
+    dots: field.dots,
+    markers: arrangeLabels(markers, alongCourse, view),
+  };
+}

@@ -1,0 +1,61 @@
+.map.leaflet-container {
+  height: 100%;
+  background: none;
+  /* Keeps Leaflet's z-indexes from rising above the screen's own overlays. */
+  isolation: isolate;
+}
+/* The container's own outline would be drawn under the panes. */
+.map:focus-visible::after {
+  content: '';
+  position: absolute;
+  inset: 4px;
+  z-index: 1000;
+  border: 3px solid #5b82ff;
+  border-radius: 24px;
+  pointer-events: none;
+}
+.map:focus-visible {
+  outline: none;
+}
+
+/* Between Leaflet's panes for shapes (400) and markers (600). */
+.map .leaflet-marks-pane {
+  z-index: 440;
+}
+.map .leaflet-dots-pane {
+  z-index: 450;
+}
+
+.map-grid .leaflet-tile {
+  background-image:
+    linear-gradient(#ffffff08 1px, transparent 1px),
+    linear-gradient(90deg, #ffffff08 1px, transparent 1px);
+  background-size: 64px 64px;
+}
+/* Turns an ordinary light map into a dim one on which the course and the dots stand out. */
+.map-tiles {
+  filter: invert(1) hue-rotate(180deg) saturate(0.4) opacity(0.6);
+}
+
+.map-face {
+  position: absolute;
+  border-radius: 22px;
+  pointer-events: none;
+}
+.map-face:not([role='button']) {
+  cursor: grab;
+}
+.leaflet-marker-draggable .map-face {
+  cursor: move;
+}
+
+.map-credit {
+  position: absolute;
+  margin: 0 72px 8px 16px;
+  padding: 1px 4px;
+  border-radius: 4px;
+  background: #10141b;
+  color: #a7aebc;
+  font-size: 11px;
+  pointer-events: none;
+}
