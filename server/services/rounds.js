@@ -3,6 +3,7 @@
 import { chunk } from 'es-toolkit';
 import { currentDate } from '../lib/dates.js';
 import { listDueIds } from '../repositories/participants.js';
+import { deleteDuePositions } from './deletePositions.js';
 import { soundUnacceptedDispatches } from './dispatch.js';
 import { changeParticipantById } from './watch.js';
 
@@ -26,6 +27,7 @@ async function judgeDueParticipants(ctx) {
 const JOBS = [
   { run: judgeDueParticipants, everyMs: 500 },
   { run: soundUnacceptedDispatches, everyMs: 1000 },
+  { run: deleteDuePositions, everyMs: 30_000 },
 ];
 
 /** Repeats a job, never two runs at once. */

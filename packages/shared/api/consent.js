@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { GUARDIAN_BASES } from '../constants/index.js';
-import { optionalText, phone, requiredText, time } from './fields.js';
+import { GUARDIAN_BASES, GUARDIAN_DECISIONS } from '../constants/index.js';
+import { id, optionalText, phone, requiredText, time } from './fields.js';
 import { participant } from './participants.js';
 import { participantSelf, ride } from './ride.js';
 
@@ -8,12 +8,57 @@ const HQ = ['admin'];
 const PHONE = ['participant'];
 const ownRecord = participantSelf.extend({ ride });
 
+/** Which text the person read before they agreed. */
+const wordingVersion = optionalText(60).optional();
+
+const guardianDetails = z.object({
+  name: requiredText(120),
+  phone: phone.min(1, 'Fill this in'),
+  relationship: requiredText(60),
+  basis: z.enum(GUARDIAN_BASES, 'Choose one'),
+  guardianBib: optionalText(20).optional(),
+});
+
+const consentRecord = z.object({
+  id: z.int(),
+  at: time,
+  type: z.enum([
+    ...GUARDIAN_DECISIONS,
+    'agreed',
+    'confirmed',
+    'declined',
+    'marked_minor',
+    'marked_adult',
+    'link_made',
+    'link_replaced',
+    'deletion_asked',
+    'positions_deleted',
+  ]),
+  method: z.enum(['signed_form', 'roster_file', 'guardian_link', 'organizer', 'app', 'automatic']),
+  /** An administrator's email. Null for what people did themselves. */
+  recordedBy: z.string().nullable(),
+  wordingVersion: z.string().nullable(),
+  guardian: participant.shape.guardian.unwrap().omit({ decision: true, at: true }).nullable(),
+});
+
+/** `path` goes after the server's address. It is shown this once: the server keeps only a hash. */
+const guardianLink = z.object({
+  participantId: id,
+  bib: z.string(),
+  name: z.string(),
+  path: z.string(),
+  expiresAt: time,
+});
+
+// The guardian's page checks its own fields, so that it can show them again with what is wrong.
+const typed = z.string().catch('');
+
 export const consentRoutes = {
   giveConsent: {
     method: 'POST',
     path: '/participants/:id/consent',
     roles: PHONE,
-    body: z.object({ guardianConfirmed: z.boolean().optional() }),
+    body: z.object({ guardianConfirmed: z.boolean().optional(), wordingVersion }),
     reply: ownRecord,
     isRepeatable: true,
   },
@@ -24,35 +69,75 @@ export const consentRoutes = {
     reply: ownRecord,
     isRepeatable: true,
   },
+  /** A signed form. After a refusal or withdrawal it is 409 GUARDIAN_SAID_NO, unless `isSignedSince`. */
   recordGuardianConsent: {
     method: 'POST',
     path: '/participants/:id/guardian-consent',
     roles: HQ,
-    body: z.object({
-      name: requiredText(120),
-      phone: phone.min(1, 'Fill this in'),
-      relationship: requiredText(60),
-      basis: z.enum(GUARDIAN_BASES),
-      guardianBib: optionalText(20).optional(),
-    }),
+    body: guardianDetails.extend({ wordingVersion, isSignedSince: z.boolean().optional() }),
     reply: participant,
   },
+  /** Closes the guardian's links too. */
   withdrawGuardianConsent: {
     method: 'POST',
     path: '/participants/:id/guardian-consent/withdraw',
     roles: HQ,
     reply: participant,
   },
-  /** Replaces any earlier link. `path` goes after the server's address. */
+  /** Closes any earlier links. */
   createGuardianLink: {
     method: 'POST',
     path: '/participants/:id/guardian-link',
     roles: HQ,
-    reply: z.object({ path: z.string(), expiresAt: time }),
+    reply: guardianLink,
   },
+  /**
+   * A link for each minor whose guardian has not been asked or, with `includeAsked`, has not
+   * answered. Earlier links keep working.
+   */
+  createMissingGuardianLinks: {
+    method: 'POST',
+    path: '/events/:id/guardian-links',
+    roles: HQ,
+    body: z.object({ includeAsked: z.boolean().optional() }),
+    reply: z.array(guardianLink),
+  },
+  showGuardianPage: { method: 'GET', path: '/guardian/:token', text: 'text/html' },
+  answerGuardianPage: {
+    method: 'POST',
+    path: '/guardian/:token',
+    form: true,
+    body: z.object({
+      answer: z.enum(['agree', 'refuse', 'withdraw', 'delete']).nullable().catch(null),
+      name: typed,
+      phone: typed,
+      relationship: typed,
+      basis: typed,
+      guardianBib: typed,
+    }),
+    text: 'text/html',
+  },
+  /** Newest first. */
+  listConsentRecords: {
+    method: 'GET',
+    path: '/participants/:id/consent-records',
+    roles: HQ,
+    reply: z.array(consentRecord),
+  },
+  exportConsentRecords: {
+    method: 'GET',
+    path: '/events/:id/consent-records',
+    roles: HQ,
+    text: 'text/csv',
+  },
+  /**
+   * While their event is not over, this ends their consent too. `isHeldBack` means that an alert or
+   * a stop check is open: it all happens by itself once that is settled.
+   */
   deletePositions: {
     method: 'DELETE',
     path: '/participants/:id/fixes',
-    roles: ['admin', 'participant'],
+    roles: [...HQ, ...PHONE],
+    reply: z.object({ isHeldBack: z.boolean() }),
   },
 };
