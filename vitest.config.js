@@ -5,5 +5,6 @@ export default defineConfig({
     include: ['{packages,server,dev}/**/*.test.js', 'e2e/server/**/*.test.js'],
     testTimeout: 60_000,
     hookTimeout: 60_000,
+    expect: { poll: { timeout: 20_000 } },
   },
 });

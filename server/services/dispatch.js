@@ -47,7 +47,10 @@ function isAlreadyTaken(alert, { type, outcome, note = '' }) {
   return type === 'resolved' && alert.outcome === outcome && alert.note === note;
 }
 
-function checkNobodyCameFirst(alert, { type, dispatchedAt }) {
+function checkStillAsSeen(alert, { type, dispatchedAt, soundedAt }) {
+  if (soundedAt && !alert.closedAt && !isSameMoment(soundedAt, alert.soundedAt)) {
+    throw conflict('ALERT_CHANGED', 'Something new has happened on this alert. Look at it again.');
+  }
   const lastSeen = type === 'dispatched' ? (dispatchedAt ?? null) : dispatchedAt;
   if (lastSeen !== undefined && !isSameMoment(lastSeen, alert.dispatchedAt))
     throw alertChanged(alert);
@@ -58,7 +61,7 @@ export async function takeStep(ctx, session, id, step) {
   try {
     return await withAlert(ctx, id, async (tx, alert, { event }) => {
       if (session.role === 'responder' && alert.responderId !== session.userId) throw notFound();
-      checkNobodyCameFirst(alert, step);
+      checkStillAsSeen(alert, step);
       if (isAlreadyTaken(alert, step)) return alert;
       const assignee = step.type === 'dispatched' ? await findAssignee(tx, event, step) : undefined;
       return applyMove(tx, alert, { ...step, actor, assignee });

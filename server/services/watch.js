@@ -1,6 +1,5 @@
 // Runs the rules on a participant and stores what they decide. Whatever changes a participant or
 // their alert does so under the participant's row lock, which orders it across processes too.
-import { DONE_STATES } from '@lanterne/shared/constants';
 import { advanceWatch, NEW_WATCH } from '@lanterne/shared/rules';
 import { inTransaction } from '../db/transaction.js';
 import { toDate } from '../lib/dates.js';
@@ -25,8 +24,7 @@ export async function loadParticipant(ctx, id) {
   return withEvent(row, await loadEvent(ctx, row.eventId, row.eventVersion));
 }
 
-export const isOverFor = ({ state, event }, now) =>
-  DONE_STATES.includes(state) || now >= event.endAt;
+export const isOverFor = ({ watch, event }, now) => watch.result !== null || now >= event.endAt;
 
 /** Runs `work(tx, participant)` in a transaction that holds the participant's lock. */
 export const withParticipant = (ctx, id, work) =>

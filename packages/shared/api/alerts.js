@@ -145,7 +145,8 @@ export const alertRoutes = {
   /** Give a responder or a post. Reassigning needs the `dispatchedAt` that it replaces. */
   dispatchAlert: step('dispatch', HQ, { responderId: id.optional(), staffPostId: id.optional() }),
   standDownAlert: step('stand-down', HQ),
-  markFalseAlarm: step('false-alarm', HQ),
+  /** With `soundedAt`, it is refused if the alert has sounded again since then. */
+  markFalseAlarm: step('false-alarm', HQ, { soundedAt: time.optional() }),
   acceptAlert: step('accept', HQ_OR_RESPONDER),
   declineAlert: step('decline', HQ_OR_RESPONDER),
   markArrived: step('arrived', HQ_OR_RESPONDER),

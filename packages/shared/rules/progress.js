@@ -108,7 +108,10 @@ export function followCourse(plan, progress, fix) {
   if (!plan.course) return progress;
   if (fix.t < plan.startAt) return waitForGun(plan, fix);
   const { placedFix } = progress;
-  if (placedFix && distanceM(placedFix, fix) < SMALLEST_MOVE_M) return progress;
+  if (placedFix && distanceM(placedFix, fix) < SMALLEST_MOVE_M) {
+    // Time spent standing is no gap in which they could have covered ground.
+    return { ...progress, placedFix: { ...placedFix, t: fix.t } };
+  }
   const passes = passesAt(plan.course, fix);
   if (passes.length === 0) return progress;
 

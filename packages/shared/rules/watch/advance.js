@@ -1,4 +1,4 @@
-import { nextDueAt, passDeadlines } from './deadlines.js';
+import { followLaterEnd, nextDueAt, passDeadlines } from './deadlines.js';
 import { hearFixes } from './hearFixes.js';
 import { lastFixOf, raiseAlarm, reassure, stateOf } from './memory.js';
 
@@ -44,7 +44,9 @@ const HANDLERS = {
 
   alert_closed(step, { outcome }) {
     step.alert = null;
-    Object.assign(step.watch, { isKnownDown: false, prompt: null, stopClockFrom: step.now });
+    Object.assign(step.watch, { isKnownDown: false, stopClockFrom: step.now });
+    // Only someone who has seen them can answer a waiting prompt in their place.
+    if (outcome) step.watch.prompt = null;
     if (LEAVING_OUTCOMES.includes(outcome)) leave(step);
   },
 
@@ -85,6 +87,7 @@ export function advanceWatch(
     happenings: [],
     keptFixes: [],
   };
+  followLaterEnd(step);
   HANDLERS[input.type](step, input);
   passDeadlines(step);
   return {

@@ -59,13 +59,14 @@ function checkStop(step) {
   step.happenings.push({ type: 'prompt' });
 }
 
-/** The end closes tracking, not incidents. A later end opens it again. */
-function followTheEnd({ plan, watch, alert, hasConsent, now }) {
-  if (now >= plan.endAt) {
-    watch.hasEnded ||= hasConsent && !watch.prompt && !alert;
-  } else if (watch.hasEnded) {
-    Object.assign(watch, { hasEnded: false, isTracking: false, untracked: 'reopened' });
-  }
+/** Their phone stopped at the old end, and learns of the new one only when it is opened. */
+export function followLaterEnd({ plan, watch, now }) {
+  if (!watch.hasEnded || now >= plan.endAt) return;
+  Object.assign(watch, {
+    hasEnded: false,
+    isTracking: false,
+    untracked: watch.result ? null : 'reopened',
+  });
 }
 
 export function passDeadlines(step) {
@@ -74,8 +75,11 @@ export function passDeadlines(step) {
     const { kind, stillSince, at } = watch.prompt;
     raiseAlarm(step, kind, { stillSince, promptedAt: at });
   }
-  followTheEnd(step);
-  if (now >= plan.endAt) return;
+  if (now >= plan.endAt) {
+    // The end closes tracking, not incidents.
+    watch.hasEnded ||= step.hasConsent && !watch.prompt && !step.alert;
+    return;
+  }
 
   if (!watch.prompt && stopDueAt(step) <= now) checkStop(step);
   if (!watch.prompt && silenceDueAt(step) <= now) {

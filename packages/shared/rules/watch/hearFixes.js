@@ -1,4 +1,4 @@
-import { MINUTE_MS, OFF_COURSE_M, SIGNAL_LOSS_MS } from '../../constants/index.js';
+import { MINUTE_MS, OFF_COURSE_M, SECOND_MS, SIGNAL_LOSS_MS } from '../../constants/index.js';
 import { distanceM } from '../../geo/index.js';
 import { isImpossibleJump, isUsableFix } from '../fixes.js';
 import { aidStationAt } from '../places.js';
@@ -8,7 +8,7 @@ import { findStop, FIXES_TO_BE_SURE, hasMovedOn, showsMovement } from '../stop.j
 import { stopDueAt } from './deadlines.js';
 import { packFix, reassure, unpackFix } from './memory.js';
 
-const FIXES_PER_THRESHOLD = 40;
+const SAMPLE_EVERY_MS = 8 * SECOND_MS;
 // No still phone wanders this far, so older fixes from further away cannot be part of a stop.
 const LEFT_BEHIND_M = 300;
 const STILL_BEFORE_SILENCE_MS = MINUTE_MS;
@@ -18,10 +18,7 @@ const FRESH_MS = MINUTE_MS;
 function remember({ stopThresholdMs }, recent, fix) {
   recent.push(fix);
   const sample = recent.length - FIXES_TO_BE_SURE - 1;
-  if (
-    sample > 0 &&
-    recent[sample].t - recent[sample - 1].t < stopThresholdMs / FIXES_PER_THRESHOLD
-  ) {
+  if (sample > 0 && recent[sample].t - recent[sample - 1].t < SAMPLE_EVERY_MS) {
     recent.splice(sample, 1);
   }
   const newest = recent.slice(-FIXES_TO_BE_SURE);
@@ -56,9 +53,17 @@ function travelTo(step, recent, fix) {
   }
 }
 
+/** A stop that fills all the kept fixes began before them, when the earlier one at that spot did. */
+function currentStop({ stopThresholdMs }, earlier, recent) {
+  const stop = findStop(recent, Math.min(STILL_BEFORE_SILENCE_MS, stopThresholdMs / 2));
+  const isSameStop = earlier && stop?.since === recent[0].t && !hasMovedOn(recent, earlier);
+  const isWhole = recent.at(-1).t - recent[0].t >= stopThresholdMs;
+  return isSameStop && isWhole ? { ...stop, since: Math.min(earlier.since, stop.since) } : stop;
+}
+
 function takeStock({ plan, watch }, recent) {
   watch.recent = recent.map(packFix);
-  watch.stop = findStop(recent, Math.min(STILL_BEFORE_SILENCE_MS, plan.stopThresholdMs / 2));
+  watch.stop = currentStop(plan, watch.stop, recent);
   watch.offCourseM = plan.course && Math.round(plan.course.line.distanceToM(recent.at(-1)));
   watch.wasNearCourse ||=
     !plan.course || watch.offCourseM <= OFF_COURSE_M || watch.progress.guesses.length > 0;

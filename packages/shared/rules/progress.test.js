@@ -1,0 +1,134 @@
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import { at, LOOP, OUT_AND_BACK, startTimeline } from './test/timeline.js';
+
+const laps = count => Array.from({ length: count }, () => LOOP.slice(1)).flat();
+const expectCovered = (day, metres) => expect(day.covered()).toBeCloseTo(metres, -1.5);
+
+describe('distance', () => {
+  test('is progress along the course, not the sum of the hops', () => {
+    expectCovered(startTimeline().rideTo(3000).rideTo(3000, 900).rideTo(3000).rideTo(4000), 4000);
+  });
+
+  test('does not count a warm-up lap', () => {
+    expectCovered(
+      startTimeline({ course: LOOP, fromS: -500 }).rideAlong(LOOP).wait(100).rideTo(500),
+      500,
+    );
+  });
+
+  test('counts from the start when tracking began late', () => {
+    expectCovered(startTimeline({ fromS: 600, from: [6000, 0] }).rideTo(7000), 7000);
+  });
+
+  test('tells the way back from the way out', () => {
+    expectCovered(startTimeline({ course: OUT_AND_BACK }).rideTo(5000).rideTo(3000), 7000);
+  });
+
+  test('finds the way back after a gap that hid the turn', () => {
+    expectCovered(
+      startTimeline({ course: OUT_AND_BACK })
+        .rideTo(3000)
+        .wait(350)
+        .reappearAt(3500, 0)
+        .rideTo(3000),
+      7000,
+    );
+  });
+
+  test('survives a gap of most of a lap', () => {
+    expectCovered(
+      startTimeline({ course: LOOP, laps: 3 })
+        .rideTo(1000)
+        .wait(330)
+        .reappearAt(300, 0)
+        .rideTo(500),
+      4500,
+    );
+  });
+
+  test('ignores an impossible jump', () => {
+    expectCovered(startTimeline().rideTo(2000).wait(10).fix(at(9900)), 2000);
+  });
+
+  test('recovers when the very first fix was the wrong one', () => {
+    expectCovered(startTimeline().fix({ lat: 10, lon: 10 }).rideTo(1000), 1000);
+  });
+
+  test('is right anywhere in a race of laps, at any pace', () => {
+    const isRight = (corners, mps) => {
+      const day = startTimeline({ course: LOOP, laps: 5 });
+      laps(5)
+        .slice(0, corners)
+        .forEach(corner => day.rideTo(...corner, { mps }));
+      expectCovered(day, corners * 1000);
+    };
+    fc.assert(
+      fc.property(fc.integer({ min: 1, max: 19 }), fc.integer({ min: 2, max: 30 }), isRight),
+      { seed: 3, numRuns: 40 },
+    );
+  });
+});
+
+describe('the finish', () => {
+  test('is the first fix in its circle', () => {
+    expect(startTimeline().rideTo(10_000).stand(900).log).toEqual([['finished', 1000]]);
+  });
+
+  test('counts when the circle lies between two fixes', () => {
+    expect(startTimeline().rideTo(9800).wait(45).reappearAt(10_250, 0).state).toBe('finished');
+  });
+
+  test('keeps no fix from after it', () => {
+    const day = startTimeline()
+      .rideTo(9700)
+      .goOffline()
+      .rideTo(10_000)
+      .rideTo(10_000, 800)
+      .upload();
+    expect(day.keptFixes).toHaveLength(3);
+  });
+
+  test.each([
+    ['a course of several laps', { course: LOOP, laps: 12 }],
+    ['a line that holds all its laps', { course: [[0, 0], ...laps(12)] }],
+  ])('is the last pass on %s', (_what, event) => {
+    expect(startTimeline(event).rideAlong(laps(12)).log).toEqual([['finished', 4800]]);
+  });
+
+  test('is the last pass when it stands a little past the start line', () => {
+    const checkpoints = [{ kind: 'finish', radiusM: 30, ...at(200) }];
+    const day = startTimeline({ course: LOOP, laps: 12, checkpoints })
+      .rideAlong(laps(12))
+      .rideTo(200);
+    expect(day.log).toEqual([['finished', 4820]]);
+  });
+
+  test('is reached on an out-and-back', () => {
+    expect(startTimeline({ course: OUT_AND_BACK }).rideAlong(OUT_AND_BACK).log).toEqual([
+      ['finished', 1000],
+    ]);
+  });
+
+  test('is not reached by turning back early', () => {
+    expect(startTimeline({ course: OUT_AND_BACK }).rideTo(3500).rideTo(0).state).toBe('tracking');
+  });
+
+  test('is not reached by resting and then turning back', () => {
+    expect(startTimeline({ course: OUT_AND_BACK }).rideTo(3500).stand(250).rideTo(0).state).toBe(
+      'tracking',
+    );
+  });
+
+  test('is not reached by a late starter who crosses the line of a loop', () => {
+    expect(
+      startTimeline({ course: LOOP, fromS: 900, from: [0, 450] })
+        .rideTo(0)
+        .rideTo(500).state,
+    ).toBe('tracking');
+  });
+
+  test('needs an earlier fix in mid-course', () => {
+    expect(startTimeline({ fromS: 3000, from: [9500, 0] }).rideTo(10_000).state).toBe('tracking');
+  });
+});
