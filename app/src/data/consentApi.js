@@ -1,0 +1,25 @@
+import { api, changes, reads } from './api.js';
+
+const CONSENT_CHANGED = ['participants', 'consent'];
+
+export const {
+  useConsentRecordsQuery,
+  useCreateGuardianLinkMutation,
+  useCreateMissingGuardianLinksMutation,
+  useDeletePositionsMutation,
+  useExportConsentRecordsMutation,
+  useRecordGuardianConsentMutation,
+  useWithdrawGuardianConsentMutation,
+} = api.injectEndpoints({
+  endpoints: build => ({
+    consentRecords: build.query(reads('listConsentRecords', ['consent'])),
+    createGuardianLink: build.mutation(changes('createGuardianLink', CONSENT_CHANGED)),
+    createMissingGuardianLinks: build.mutation(
+      changes('createMissingGuardianLinks', CONSENT_CHANGED),
+    ),
+    deletePositions: build.mutation(changes('deletePositions', CONSENT_CHANGED)),
+    exportConsentRecords: build.mutation(changes('exportConsentRecords')),
+    recordGuardianConsent: build.mutation(changes('recordGuardianConsent', CONSENT_CHANGED)),
+    withdrawGuardianConsent: build.mutation(changes('withdrawGuardianConsent', CONSENT_CHANGED)),
+  }),
+});

@@ -1,0 +1,88 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../../components/Button.jsx';
+import { Confirm } from '../../../components/Confirm.jsx';
+import { Checkbox } from '../../../components/form/Checkbox.jsx';
+import { Heading } from '../../../components/Heading.jsx';
+import { Notice } from '../../../components/Notice.jsx';
+import { Screen } from '../../../components/Screen.jsx';
+import { useRuntime } from '../../../data/runtimeHooks.js';
+import { t } from '../../../i18n/index.js';
+import { sizes } from '../../../theme/index.js';
+import { LocationBlocked } from './LocationBlocked.jsx';
+import { SignOutButton } from './SignOutButton.jsx';
+import { Terms } from './Terms.jsx';
+import { useAgreement } from './useAgreement.js';
+import { WindowCard } from './WindowCard.jsx';
+
+export function ConsentRequest({ participant, event, ride, onDeclined }) {
+  const { declineConsent } = useRuntime().ride;
+  const [isConfirmed, setIsConfirmed] = useState(false);
+  const [isReminded, setIsReminded] = useState(false);
+  const [isDeclining, setIsDeclining] = useState(false);
+  const { agree, cancel, blockedBy, isBusy, problem } = useAgreement({
+    guardianConfirmed: isConfirmed,
+  });
+  const mustConfirm = participant.isMinor && !isConfirmed;
+
+  if (blockedBy)
+    return (
+      <LocationBlocked
+        participant={participant}
+        permission={blockedBy}
+        onRetry={agree}
+        onBack={cancel}
+      />
+    );
+
+  const footer = (
+    <>
+      <Notice text={problem} />
+      {mustConfirm && isReminded && <Notice color="accent" text={t('consent.confirmFirst')} />}
+      {participant.isMinor && (
+        <Checkbox label={t('consent.confirm')} value={isConfirmed} onChange={setIsConfirmed} />
+      )}
+      <Button
+        isLarge
+        kind="action"
+        label={t('consent.agree')}
+        isBusy={isBusy}
+        onPress={mustConfirm ? () => setIsReminded(true) : agree}
+      />
+    </>
+  );
+  return (
+    <Screen maxWidth={sizes.formWidth} footer={footer} style={styles.page}>
+      <Heading label={event.name} title={t('consent.title')} />
+      <WindowCard window={ride.window} leadMin={event.trackingLeadMin} />
+      <Terms participant={participant} event={event} />
+      <View style={styles.waysOut}>
+        <Button
+          kind="plain"
+          label={t('consent.decline.open')}
+          onPress={() => setIsDeclining(true)}
+        />
+        <SignOutButton />
+      </View>
+      {isDeclining && (
+        <Confirm
+          title={t('consent.decline.title')}
+          text={t('consent.decline.text')}
+          confirmLabel={t('consent.decline.confirm')}
+          onConfirm={() => declineConsent().then(onDeclined)}
+          onClose={() => setIsDeclining(false)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { paddingBottom: 0 },
+  waysOut: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-evenly',
+    marginTop: 'auto',
+  },
+});
