@@ -7,6 +7,7 @@ import { useIsWide } from '../components/useIsWide.js';
 import { useDevices } from '../data/runtimeHooks.js';
 import { EventSetupScreen } from '../screens/admin/EventSetupScreen.jsx';
 import { EventWatch } from '../screens/admin/EventWatch.jsx';
+import { WatchBanners } from '../screens/admin/EventWatch/WatchBanners.jsx';
 import { LiveMonitorScreen } from '../screens/admin/LiveMonitorScreen.jsx';
 import { ReportScreen } from '../screens/admin/ReportScreen.jsx';
 import { RollCallScreen } from '../screens/admin/RollCallScreen.jsx';
@@ -30,7 +31,9 @@ function Section({ name, children }) {
   return (
     <SafeAreaInsetsContext.Provider value={{ ...insets, bottom: 0 }}>
       <View style={isFocused ? styles.shown : styles.hidden}>
-        <CrashBoundary onCrash={crashReports.report}>{children}</CrashBoundary>
+        <WatchBanners isInSight={isFocused}>
+          <CrashBoundary onCrash={crashReports.report}>{children}</CrashBoundary>
+        </WatchBanners>
       </View>
     </SafeAreaInsetsContext.Provider>
   );

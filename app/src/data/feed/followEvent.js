@@ -5,6 +5,7 @@ import { eventQueries } from '../eventQueries.js';
 import { createLiveSocket } from '../liveSocket.js';
 import { updateLiveList } from './liveLists.js';
 
+const ALERT_BURST_MS = 150;
 const RECORDS = ['event', 'layout', 'participants', 'responders', 'alerts'];
 const LIST_OF_MESSAGE = {
   fix: 'participants',
@@ -32,11 +33,18 @@ export function followEvent(runtime, eventId, onHealth) {
     dispatch(eventQueries.endpoints[name].initiate(eventId, { forceRefetch: true })),
   );
   const waiting = { participants: [], responders: [], alerts: [] };
+  let burst = null;
 
   function draw(list) {
     if (waiting[list].length > 0) dispatch(updateLiveList(list, eventId, waiting[list].splice(0)));
   }
   const drawAll = () => Object.keys(waiting).forEach(draw);
+
+  /** One alert is drawn at once. Hundreds, as from a dead zone, are drawn a batch at a time. */
+  function drawAlerts() {
+    burst = waiting.alerts.length > 0 ? setTimeout(drawAlerts, ALERT_BURST_MS) : null;
+    draw('alerts');
+  }
 
   function onMessage({ type, data }) {
     if (type === 'changed') {
@@ -47,7 +55,7 @@ export function followEvent(runtime, eventId, onHealth) {
       if (!runtime.devices.lifecycle.isInSight()) drawAll();
     } else {
       waiting[LIST_OF_MESSAGE[type]].push(type === 'fix' ? { fix: data } : { whole: data });
-      draw('alerts');
+      if (!burst) drawAlerts();
     }
   }
 
@@ -70,6 +78,7 @@ export function followEvent(runtime, eventId, onHealth) {
 
   return () => {
     clearInterval(timer);
+    clearTimeout(burst);
     socket.close();
     queries.forEach(query => query.unsubscribe());
   };
