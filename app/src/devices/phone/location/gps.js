@@ -21,13 +21,6 @@ async function switchOff() {
   if (enabled) await BackgroundGeolocation.stop();
 }
 
-async function prepare() {
-  // A reset would forget the schedule. Without one, only a first launch reads the settings.
-  await BackgroundGeolocation.ready({ ...LIBRARY_CONFIG, reset: false });
-  await BackgroundGeolocation.setConfig(LIBRARY_CONFIG);
-  await keepOn();
-}
-
 /**
  * Switches the library's tracking on and off, now or by its schedule. Every switch wakes the app,
  * which may ask for the same again, so a repeated call must do nothing.
@@ -35,6 +28,15 @@ async function prepare() {
 export function createGps() {
   const inTurn = createTurns();
   let currentPlan = null;
+
+  async function prepare() {
+    // A reset would forget the schedule. Without one, only a first launch reads the settings.
+    await BackgroundGeolocation.ready({ ...LIBRARY_CONFIG, reset: false });
+    await BackgroundGeolocation.setConfig(LIBRARY_CONFIG);
+    // The owner may just have allowed exact alarms, which only a schedule set afresh would use.
+    currentPlan = null;
+    await keepOn();
+  }
 
   async function plan(schedule, notice) {
     const nextPlan = JSON.stringify([schedule, notice]);

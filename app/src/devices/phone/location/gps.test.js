@@ -143,6 +143,16 @@ test.each(['schedule', 'start', 'stop'])('a repeated %s switches nothing', async
   expect(called).toEqual(['getState']);
 });
 
+test('the schedule is set afresh on return from Settings, where alarms may have been allowed', async () => {
+  const { location, native, moveApp } = await launchLocation('android');
+  await location.schedule(WINDOW);
+  location.onWake(() => location.schedule(WINDOW));
+
+  await moveApp('active');
+
+  expect(native.startSchedule).toHaveBeenCalledTimes(2);
+});
+
 test('starting does not wait for a first fix', async () => {
   const { location, native, state } = await launchLocation('android');
   native.changePace.mockReturnValue(new Promise(() => {}));

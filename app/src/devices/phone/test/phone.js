@@ -5,7 +5,7 @@
 export function bootPhone(os, nativeModules = {}, appState = 'active') {
   jest.resetModules();
   const report = jest.fn();
-  jest.doMock('../crashReports.js', () => ({ crashReports: { report } }));
+  jest.doMock('../crashReports.js', () => ({ crashReports: { report }, startCrashReports() {} }));
 
   const reactNative = require('react-native');
   const { AppState, DeviceEventEmitter, NativeModules, Platform } = reactNative;
