@@ -1,0 +1,12 @@
+appId: app.lanterne
+name: A tap on "Need help" does nothing, and a hold reaches HQ
+---
+- runFlow: steps/start-tracking.yaml
+- tapOn:
+    id: help-button
+- assertNotVisible: '.*(Help request sent|HQ has seen).*'
+
+# Maestro holds for 3 seconds.
+- longPressOn:
+    id: help-button
+- assertVisible: '.*(Help request sent|HQ has seen).*'
