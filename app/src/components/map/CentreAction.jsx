@@ -5,10 +5,11 @@ import { Button } from '../Button.jsx';
 import { openingOf } from './camera.js';
 
 const SIGHT_SIZE = 36;
+const ONE_ROW_WIDTH = 600;
 
 /** Cross-hairs and a button that acts on them, for whoever cannot tap an exact spot. */
 export function CentreAction({ label, size, padding, onPress }) {
-  const { x, y } = openingOf(size, padding);
+  const { x, y, width } = openingOf(size, padding);
   const { right = 0, bottom = 0, left = 0 } = padding;
 
   return (
@@ -16,7 +17,9 @@ export function CentreAction({ label, size, padding, onPress }) {
       <View aria-hidden style={[styles.sight, { left: x, top: y }]}>
         <Crosshair size={SIGHT_SIZE} color={tones.dark.accent} strokeWidth={1.5} />
       </View>
-      <View style={[styles.foot, { right, bottom, left }]}>
+      <View
+        style={[styles.foot, width < ONE_ROW_WIDTH && styles.aboveScale, { right, bottom, left }]}
+      >
         <Button kind="strong" icon={Crosshair} label={label} onPress={onPress} />
       </View>
     </>
@@ -25,11 +28,6 @@ export function CentreAction({ label, size, padding, onPress }) {
 
 const styles = StyleSheet.create({
   sight: { position: 'absolute', margin: -SIGHT_SIZE / 2, pointerEvents: 'none' },
-  // Above the scale, and clear of the zoom buttons.
-  foot: {
-    position: 'absolute',
-    alignItems: 'center',
-    margin: sizes.touch + space.xl,
-    pointerEvents: 'box-none',
-  },
+  foot: { position: 'absolute', alignItems: 'center', margin: space.md, pointerEvents: 'box-none' },
+  aboveScale: { margin: sizes.touch + space.xl },
 });

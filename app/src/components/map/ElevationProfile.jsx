@@ -1,3 +1,4 @@
+import { ALERT_KINDS } from '@lanterne/shared/constants';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path, Text } from 'react-native-svg';
@@ -47,6 +48,7 @@ export function ElevationProfile({ course, dots, alerts, height = 96, style }) {
   const { label, caption } = wordsFor(course, profile.range);
   const pins = (alerts ?? [])
     .filter(alert => alert.courseM != null)
+    .sort((a, b) => ALERT_KINDS.indexOf(a.kind) - ALERT_KINDS.indexOf(b.kind))
     .map(({ id, kind, courseM }) => ({ id, ...alertLooks[kind], ...profile.pixelAt(courseM) }));
 
   function measure({ nativeEvent: { layout } }) {

@@ -19,10 +19,13 @@ const stopped = { fill: stateColors.stopped, icon: Pause, isSolid: true };
 /** For each symbol, the badge that a marker's look gives it. */
 const badges = {
   kilometre: () => ({ fill: colors.map, rim: colors.white }),
-  dot: ({ color }) => ({ fill: color }),
-  chosenDot: ({ color }) => ({ fill: color, rim: colors.white }),
-  cluster: ({ color, count }) => ({ fill: colors.panel, rim: color, count }),
-  stopped: () => stopped,
+  dot: ({ color, isOld }) => ({ fill: color, isOld }),
+  chosenDot: ({ color, isOld }) => ({ fill: color, rim: colors.white, isOld }),
+  cluster: ({ color, count, isOld }) => ({ fill: colors.panel, rim: color, count, isOld }),
+  stopped: ({ isOld }) => ({
+    ...stopped,
+    ...(isOld && { fill: colors.panel, rim: warning, ink: warning }),
+  }),
   stoppedCluster: () => stopped,
   zone: () => ({ fill: colors.panel, ink: warning, icon: TriangleAlert }),
   post: () => ({ fill: colors.slate, ink: colors.white, icon: Tent }),
@@ -30,10 +33,12 @@ const badges = {
   start: () => ({ fill: colors.white, icon: Play }),
   finish: () => ({ fill: colors.white, icon: Flag }),
   me: () => ({ fill: colors.action, rim: colors.white }),
-  responder: ({ kind, isBusy }) => ({
-    fill: isBusy ? colors.panel : colors.action,
-    rim: isBusy ? accent : colors.white,
+  responder: ({ kind, isBusy, isOld }) => ({
+    fill: colors.action,
+    rim: colors.white,
     ink: colors.white,
+    ...(isBusy && { fill: colors.panel, rim: accent }),
+    ...(isOld && { fill: colors.panel, rim: colors.slate, ink: colors.mist }),
     icon: kind === 'medic' ? Cross : UserRound,
     corner: 9,
   }),
@@ -69,7 +74,12 @@ function Badge({ size, fill, rim, ink = colors.ink, icon: Icon, isSolid, corner,
   return (
     <View style={[styles.badge, paint, isOld && styles.old]}>
       {Icon && (
-        <Icon size={size * 0.58} color={ink} fill={isSolid ? ink : 'none'} strokeWidth={2.25} />
+        <Icon
+          size={size * 0.58}
+          color={ink}
+          fill={isSolid ? ink : 'none'}
+          strokeWidth={isSolid ? 0 : 2.25}
+        />
       )}
       {count > 0 && (
         <Text allowFontScaling={false} style={[styles.count, count > 999 && styles.longCount]}>
@@ -81,9 +91,9 @@ function Badge({ size, fill, rim, ink = colors.ink, icon: Icon, isSolid, corner,
 }
 
 export function MarkerSymbol({ look }) {
-  const { symbol, headingDeg, isOld } = look;
+  const { symbol, headingDeg } = look;
   if (symbol === 'arrow') return <Arrow headingDeg={headingDeg} />;
-  return <Badge size={plainSizeOf(symbol)} isOld={isOld} {...badges[symbol](look)} />;
+  return <Badge size={plainSizeOf(symbol)} {...badges[symbol](look)} />;
 }
 
 const styles = StyleSheet.create({

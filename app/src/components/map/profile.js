@@ -3,11 +3,11 @@ import { clamp, rangeOf } from './camera.js';
 import { roundDistanceAbove } from './roundDistances.js';
 
 const COLUMN_WIDTH = 3;
-const TICK_SPACING = 72;
+const TICK_SPACING = 62;
 const TICK_LABEL_WIDTH = 48;
 const BASE_HEIGHT = 8;
 // Without a least height, the few metres of a flat city course would be drawn as mountains.
-const LEAST_RISE_M = 100;
+const LEAST_RISE_M = 70;
 
 /** The height at each of `count` even steps, between the points that have one. */
 function sampleHeights(known, lengthM, count) {

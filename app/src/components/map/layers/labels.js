@@ -4,11 +4,21 @@ import { isInReach, toPixel } from '../camera.js';
 import { levelOf, sizeOf } from './symbols.js';
 
 export const LABEL_HEIGHT = 22;
-const LABEL_PADDING = 16;
+const LABEL_PADDING = 18;
 const WIDEST_LABEL = 200;
 // More labels than this cannot be read, and placing them would slow a crowded map.
 const MOST_LABELS = 150;
-const SIDES = { right: [1, 0], left: [-1, 0], above: [0, -1], below: [0, 1] };
+/** For each `side` that a label can have, its direction from the symbol as `[across, down]`. */
+export const DIRECTIONS = {
+  right: [1, 0],
+  left: [-1, 0],
+  above: [0, -1],
+  below: [0, 1],
+  aboveRight: [1, -1],
+  aboveLeft: [-1, -1],
+  belowRight: [1, 1],
+  belowLeft: [-1, 1],
+};
 
 function letterWidth(letter) {
   if (/[ .,'/·ijlI]/.test(letter)) return 4.5;
@@ -28,7 +38,7 @@ const labelWidthOf = label =>
 export function frameOf(look) {
   const size = sizeOf(look);
   if (!look.side) return { width: size, height: size, x: size / 2, y: size / 2 };
-  const [across, down] = SIDES[look.side];
+  const [across, down] = DIRECTIONS[look.side];
   const labelWidth = labelWidthOf(look.label);
   const width = across ? size + labelWidth : Math.max(size, labelWidth);
   const height = down ? size + LABEL_HEIGHT : Math.max(size, LABEL_HEIGHT);
@@ -48,10 +58,14 @@ function symbolBox(marker, view) {
   return { ...toPixel(view, marker), width: size, height: size, level: levelOf(marker.look) };
 }
 
-/** The free side that hides the least of the course, if any side is free. */
-function labelBox(label, symbol, taken, trace) {
+const isCutOff = ({ x, y, width, height }, view) =>
+  Math.min(x, view.width - x) < width / 2 || Math.min(y, view.height - y) < height / 2;
+
+/** The free side that shows the label whole and hides the least of the course, if any is free. */
+function labelBox(label, symbol, { taken, trace, view }) {
   const width = labelWidthOf(label);
-  return Object.entries(SIDES)
+  const cost = box => box.hidden + box.remoteness;
+  return Object.entries(DIRECTIONS)
     .map(([side, [across, down]]) => ({
       side,
       x: symbol.x + (across * (symbol.width + width)) / 2,
@@ -59,48 +73,55 @@ function labelBox(label, symbol, taken, trace) {
       width,
       height: LABEL_HEIGHT,
       level: symbol.level,
+      // The larger the symbol, the less a label at its corner seems to belong to it.
+      remoteness: across && down ? symbol.width / 10 : 0,
     }))
     .filter(box => !taken.some(other => overlap(box, other)))
     .map(box => ({ ...box, hidden: trace.filter(pixel => overlap(box, pixel)).length }))
-    .sort((a, b) => a.hidden - b.hidden)[0];
+    .sort((a, b) => isCutOff(a, view) - isCutOff(b, view) || cost(a) - cost(b))[0];
 }
 
 const highestFirst = markers => [...markers].sort((a, b) => levelOf(b.look) - levelOf(a.look));
 
 const withSide = (marker, box) => ({ ...marker, look: { ...marker.look, side: box?.side } });
 
+/** Marks take the room that is left, whole or not at all, and never write across the course. */
+function fittingMarks(marks, room) {
+  return highestFirst(marks).flatMap(mark => {
+    const { label } = mark.look;
+    const symbol = symbolBox(mark, room.view);
+    if (room.taken.some(other => overlap(symbol, other))) return [];
+    const box = label ? labelBox(label, symbol, room) : symbol;
+    if (!box || box.hidden > 0) return [];
+    room.taken.push(symbol, box);
+    return [withSide(mark, box)];
+  });
+}
+
 /**
- * Every one of `markers` is kept, and loses its label where there is no room. `marks` fill the
- * room that is left, whole or not at all.
+ * Every one of `markers` is kept, and loses its label where there is no room. The label of an
+ * alert, or of what is selected, may instead cover something less important.
  */
 export function arrangeLabels(markers, { marks, trace }, view) {
   const ranked = highestFirst(markers);
   const symbols = ranked.map(marker => symbolBox(marker, view));
   const taken = symbols.filter(symbol => isInReach(view, symbol));
+  const room = { taken, trace, view };
   const fullAt = taken.length + MOST_LABELS;
 
   const labelled = ranked.map((marker, index) => {
-    const { label, symbol: kind, isSelected } = marker.look;
+    const { look } = marker;
     const symbol = symbols[index];
-    if (!label || taken.length >= fullAt || !isInReach(view, symbol)) return marker;
+    if (!look.label || taken.length >= fullAt || !isInReach(view, symbol)) return marker;
 
-    let box = labelBox(label, symbol, taken, trace);
-    if (!box && (kind === 'alert' || isSelected)) {
+    let box = labelBox(look.label, symbol, room);
+    if (!box && (look.symbol === 'alert' || look.isSelected)) {
       const asImportant = taken.filter(other => other.level >= symbol.level);
-      box = labelBox(label, symbol, asImportant, trace);
+      box = labelBox(look.label, symbol, { ...room, taken: asImportant });
     }
     if (box) taken.push(box);
     return withSide(marker, box);
   });
 
-  const fitting = highestFirst(marks).flatMap(mark => {
-    const symbol = symbolBox(mark, view);
-    if (taken.some(other => overlap(symbol, other))) return [];
-    const box = mark.look.label ? labelBox(mark.look.label, symbol, taken, trace) : symbol;
-    if (!box) return [];
-    taken.push(symbol, box);
-    return [withSide(mark, box)];
-  });
-
-  return [...labelled, ...fitting];
+  return [...labelled, ...fittingMarks(marks, room)];
 }

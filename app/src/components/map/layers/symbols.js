@@ -1,3 +1,5 @@
+import { ALERT_KINDS } from '@lanterne/shared/constants';
+
 // Every symbol that a marker can have, from the lowest to the highest, with its width in points.
 const SIZES = {
   arrow: 16,
@@ -12,7 +14,7 @@ const SIZES = {
   responder: 28,
   me: 22,
   stoppedCluster: 28,
-  stopped: 18,
+  stopped: 20,
   chosenDot: 16,
   handle: 44,
   alert: 44,
@@ -26,10 +28,13 @@ export const plainSizeOf = symbol => SIZES[symbol];
 export const sizeOf = ({ symbol, isSelected }) =>
   SIZES[symbol] + (isSelected && symbol !== 'alert' ? 2 * SELECTION_RING : 0);
 
-/** A higher level covers a lower one. What is selected rises, but never above an alert. */
-export function levelOf({ symbol, isSelected }) {
-  if (!isSelected) return ORDER.indexOf(symbol);
-  return symbol === 'alert' ? ORDER.length : ORDER.indexOf('chosenDot');
+/**
+ * A higher level covers a lower one. What is selected rises, but never above an alert, and an
+ * alert never rises above a more serious one.
+ */
+export function levelOf({ symbol, kind, isSelected }) {
+  if (symbol !== 'alert') return ORDER.indexOf(isSelected ? 'chosenDot' : symbol);
+  return ORDER.indexOf(symbol) + 2 * ALERT_KINDS.indexOf(kind) + (isSelected ? 1 : 0);
 }
 
 export const DOT_LEVEL = levelOf({ symbol: 'dot' });

@@ -15,6 +15,7 @@ const Shape = memo(function Shape({ points, color, width, dash, fill, meridian, 
     <Path
       renderer={renderer}
       interactive={false}
+      smoothFactor={fill ? 0 : 0.5}
       positions={positions}
       pathOptions={{ color, weight: width, dashArray: dash, fillColor: fill, fillOpacity: 1 }}
     />

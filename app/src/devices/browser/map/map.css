@@ -34,7 +34,7 @@
 }
 /* Turns an ordinary light map into a dim one on which the course and the dots stand out. */
 .map-tiles {
-  filter: invert(1) hue-rotate(180deg) saturate(0.4) opacity(0.6);
+  filter: invert(1) hue-rotate(180deg) saturate(0.4) brightness(1.8) contrast(0.9) opacity(0.55);
 }
 
 .map-face {

@@ -28,16 +28,19 @@ function useSnapshot(look) {
 export function FaceMarker({ lat, lon, name, look, onPress, onDrop }) {
   const marker = useSnapshot(look);
   const { width, height, x, y } = frameOf(look);
+  const level = levelOf(look);
 
   return (
     <Marker
+      // Android reads a z-index only from a new marker, and iOS shifts one whose size changes.
+      key={[level, width, height, x, y].join()}
       ref={marker}
       accessibilityLabel={name}
       coordinate={toCoordinate({ lat, lon })}
       // Google Maps places a marker by its anchor, and Apple Maps by its centre.
       anchor={{ x: x / width, y: y / height }}
       centerOffset={{ x: width / 2 - x, y: height / 2 - y }}
-      zIndex={levelOf(look) * LEVEL_STEP}
+      zIndex={level * LEVEL_STEP}
       tracksViewChanges={false}
       stopPropagation
       draggable={Boolean(onDrop)}

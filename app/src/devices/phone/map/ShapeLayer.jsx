@@ -1,5 +1,6 @@
 import { toPoint } from '@lanterne/shared/geo';
 import { memo } from 'react';
+import { PixelRatio, Platform } from 'react-native';
 import { Polygon, Polyline } from 'react-native-maps';
 import { colors } from '../../../theme/index.js';
 import { toCoordinate } from './regions.js';
@@ -20,6 +21,9 @@ function splitAtAntimeridian(coordinates) {
   });
   return runs;
 }
+
+/** Android measures dashes in the screen's own pixels. */
+const toDashLength = points => (Platform.OS === 'android' ? points * PixelRatio.get() : points);
 
 /** An area's outline is a line of its own, since only lines can be dashed on both platforms. */
 const Shape = memo(function Shape({ points, color, width, dash, fill, zIndex }) {
@@ -43,7 +47,7 @@ const Shape = memo(function Shape({ points, color, width, dash, fill, zIndex }) 
           coordinates={run}
           strokeColor={color}
           strokeWidth={width}
-          lineDashPattern={dash}
+          lineDashPattern={dash?.map(toDashLength)}
           // Android turns the dashes of a line with round caps into dots.
           lineCap={dash ? 'butt' : 'round'}
           lineJoin="round"
