@@ -9,7 +9,7 @@ import { checkIsMinor } from './guardianConsent.js';
 import { changeParticipant, withParticipant } from './watch.js';
 
 async function addLink(tx, participant, record) {
-  const { id: participantId, bib, name, event } = participant;
+  const { id: participantId, event } = participant;
   if (tx.clock.now() >= event.endAt) {
     throw conflict('EVENT_ENDED', 'The event has ended, so a link would no longer work.');
   }
@@ -17,7 +17,7 @@ async function addLink(tx, participant, record) {
   await insertGuardianLink(tx.db, { tokenHash: hashToken(token), participantId });
   await logConsent(tx, participant, record);
   await changeParticipant(tx, participant, { changes: { guardianAskedAt: currentDate(tx) } });
-  return { participantId, bib, name, path: `/guardian/${token}`, expiresAt: event.endAt };
+  return { participant, token };
 }
 
 export async function replaceLink(ctx, session, id) {

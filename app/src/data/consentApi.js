@@ -7,7 +7,6 @@ export const {
   useCreateGuardianLinkMutation,
   useCreateMissingGuardianLinksMutation,
   useDeletePositionsMutation,
-  useExportConsentRecordsMutation,
   useRecordGuardianConsentMutation,
   useWithdrawGuardianConsentMutation,
 } = api.injectEndpoints({
@@ -18,7 +17,6 @@ export const {
       changes('createMissingGuardianLinks', CONSENT_CHANGED),
     ),
     deletePositions: build.mutation(changes('deletePositions', CONSENT_CHANGED)),
-    exportConsentRecords: build.mutation(changes('exportConsentRecords')),
     recordGuardianConsent: build.mutation(changes('recordGuardianConsent', CONSENT_CHANGED)),
     withdrawGuardianConsent: build.mutation(changes('withdrawGuardianConsent', CONSENT_CHANGED)),
   }),

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { GUARDIAN_BASES, GUARDIAN_DECISIONS } from '../constants/index.js';
-import { id, optionalText, phone, requiredText, time } from './fields.js';
+import { optionalText, phone, requiredText, time } from './fields.js';
 import { participant } from './participants.js';
 import { participantSelf, ride } from './ride.js';
 
@@ -41,14 +41,8 @@ const consentRecord = z.object({
   guardian: participant.shape.guardian.unwrap().omit({ decision: true, at: true }).nullable(),
 });
 
-/** `path` goes after the server's address. It is shown this once: the server keeps only a hash. */
-const guardianLink = z.object({
-  participantId: id,
-  bib: z.string(),
-  name: z.string(),
-  path: z.string(),
-  expiresAt: time,
-});
+/** The address that links start with. Behind a proxy, only the caller knows it. */
+const serverUrl = z.url({ protocol: /^https?$/ }).max(200);
 
 // The guardian's page checks its own fields, so that it can show them again with what is wrong.
 const typed = z.string().catch('');
@@ -84,12 +78,13 @@ export const consentRoutes = {
     roles: HQ,
     reply: participant,
   },
-  /** Closes any earlier links. */
+  /** Closes any earlier links. The server keeps only a hash, so this is the one time it is shown. */
   createGuardianLink: {
     method: 'POST',
     path: '/participants/:id/guardian-link',
     roles: HQ,
-    reply: guardianLink,
+    body: z.object({ serverUrl }),
+    reply: z.object({ url: z.string(), message: z.string(), expiresAt: time }),
   },
   /**
    * A link for each minor whose guardian has not been asked or, with `includeAsked`, has not
@@ -99,8 +94,9 @@ export const consentRoutes = {
     method: 'POST',
     path: '/events/:id/guardian-links',
     roles: HQ,
-    body: z.object({ includeAsked: z.boolean().optional() }),
-    reply: z.array(guardianLink),
+    body: z.object({ serverUrl, includeAsked: z.boolean().optional() }),
+    /** The links as a file for a mail merge, and as a page of slips to print. */
+    reply: z.object({ count: z.int(), csv: z.string(), slips: z.string() }),
   },
   showGuardianPage: { method: 'GET', path: '/guardian/:token', text: 'text/html' },
   answerGuardianPage: {

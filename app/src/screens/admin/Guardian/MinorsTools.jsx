@@ -1,0 +1,42 @@
+import Send from 'lucide-react-native/icons/send';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../../components/Button.jsx';
+import { ServerFileButton } from '../../../components/ServerFileButton.jsx';
+import { t } from '../../../i18n/index.js';
+import { space } from '../../../theme/index.js';
+import { AskGuardiansSheet } from './AskGuardiansSheet.jsx';
+
+/** `participants` is the whole roster. */
+export function MinorsTools({ participants, event }) {
+  const [isAsking, setIsAsking] = useState(false);
+  return (
+    <View style={styles.tools}>
+      {event.status !== 'ended' && (
+        <Button
+          kind="strong"
+          icon={Send}
+          label={t('guardian.bulk.open')}
+          onPress={() => setIsAsking(true)}
+        />
+      )}
+      <ServerFileButton
+        route="exportConsentRecords"
+        id={event.id}
+        name={t('guardian.bulk.exportName', { event: event.name })}
+        label={t('guardian.bulk.export')}
+      />
+      {isAsking && (
+        <AskGuardiansSheet
+          minors={participants.filter(({ isMinor }) => isMinor)}
+          event={event}
+          onClose={() => setIsAsking(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tools: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, gap: space.sm },
+});
