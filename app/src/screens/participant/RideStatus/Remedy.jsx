@@ -1,0 +1,41 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../../components/Button.jsx';
+import { useAttempt } from '../../../components/useAttempt.js';
+import { useRuntime } from '../../../data/runtimeHooks.js';
+import { t } from '../../../i18n/index.js';
+import { summarizeReadiness } from './ReadinessSheet.jsx';
+
+/** The button under a headline that the rider can do something about. */
+export function Remedy({ name, status, onOpen }) {
+  const { ride } = useRuntime();
+  const { attempt } = useAttempt();
+
+  if (name === 'no_permission') {
+    return (
+      <Button
+        kind="strong"
+        label={t('ride.openSettings')}
+        onPress={() => attempt(() => ride.mend('location'))}
+        style={styles.button}
+      />
+    );
+  }
+  if (name !== 'waiting') return null;
+
+  const { isReady, label } = summarizeReadiness(status.readiness);
+  return (
+    <Button
+      kind={isReady ? 'soft' : 'strong'}
+      icon={isReady ? CircleCheck : CircleAlert}
+      label={label}
+      onPress={() => onOpen('readiness')}
+      style={styles.button}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { alignSelf: 'flex-start' },
+});

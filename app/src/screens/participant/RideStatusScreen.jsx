@@ -1,0 +1,50 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { Screen } from '../../components/Screen.jsx';
+import { useNudges } from '../../data/useNudges.js';
+import { sizes, space } from '../../theme/index.js';
+import { Calls } from './RideStatus/Calls.jsx';
+import { Facts } from './RideStatus/Facts.jsx';
+import { RiderButtons } from './RideStatus/RiderButtons.jsx';
+import { RideSheet } from './RideStatus/RideSheet.jsx';
+import { StatusBlock } from './RideStatus/StatusBlock.jsx';
+import { TopBar } from './RideStatus/TopBar.jsx';
+import { useRide } from './RideStatus/useRide.js';
+
+export function RideStatusScreen() {
+  const { ride, status } = useRide();
+  const [sheet, setSheet] = useState(null);
+  const [seenCheckId, setSeenCheckId] = useState(null);
+  useNudges(ride);
+  if (!status.participant) return null;
+
+  // Nothing may cover a stop check as it arrives.
+  if (status.check && status.check.id !== seenCheckId) {
+    setSeenCheckId(status.check.id);
+    setSheet(null);
+  }
+
+  const isHelpPending = !status.check && status.alert?.isPressing;
+  return (
+    <Screen
+      isFixed
+      tone={status.check ? 'amber' : 'dark'}
+      maxWidth={sizes.formWidth}
+      style={styles.screen}
+    >
+      <TopBar status={status} onOpen={setSheet} />
+      <StatusBlock status={status} onOpen={setSheet} />
+      {isHelpPending || status.signedOutBy ? (
+        <Calls event={status.event} />
+      ) : (
+        <Facts status={status} />
+      )}
+      <RiderButtons status={status} onOpen={setSheet} />
+      {sheet && <RideSheet name={sheet} onClose={() => setSheet(null)} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { gap: space.md, paddingTop: space.sm, paddingBottom: space.lg },
+});

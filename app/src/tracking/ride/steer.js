@@ -1,0 +1,30 @@
+import { messagesFor } from './messages.js';
+import { unconfirmedEdge } from './window.js';
+
+/** Positions stay on the phone only while they can still be of use. */
+function forgetPositions({ buffer, recorder, uploader }, { phase, ride }, now) {
+  uploader.clear();
+  // A call for help after the end still carries the last position from inside the window.
+  if (phase !== 'ended') recorder.clear();
+  // Until the server confirms the end, it may have been put later.
+  const mayReopen = phase === 'ended' && unconfirmedEdge(ride, now) === ride.window.endAt;
+  return mayReopen ? undefined : buffer.clear();
+}
+
+/** Brings the socket, the voice, GPS and the buffer in line with the ride. Safe to repeat. */
+export async function steer(parts, status, clock) {
+  const { memory, feed, announcer, gps } = parts;
+  if (!memory.get()) return;
+  feed.follow();
+
+  const now = clock.now();
+  const current = status.update();
+  const { phase, signal } = current;
+  const isEndInDoubt = phase === 'ended' && signal.isCheckingWindow;
+  await Promise.all([
+    // First, because a phone may not speak from the background once GPS is off.
+    announcer.announce(messagesFor(current, now, announcer.lastKey)),
+    !isEndInDoubt && gps.follow({ ...current, isAllowed: signal.isLocationAllowed }),
+    phase !== 'open' && forgetPositions(parts, current, now),
+  ]);
+}
