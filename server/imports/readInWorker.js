@@ -3,7 +3,7 @@ import { Worker } from 'node:worker_threads';
 import { ApiError } from '@lanterne/shared/api';
 import { Mutex } from 'es-toolkit';
 
-const MOST_HEAP_MB = 768;
+const MOST_HEAP_MB = 512;
 const LONGEST_READ_MS = 30_000;
 const OVER_A_LIMIT = ['ERR_WORKER_OUT_OF_MEMORY', 'ABORT_ERR'];
 

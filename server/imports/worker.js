@@ -1,6 +1,7 @@
 import { parentPort, workerData } from 'node:worker_threads';
 
-// Each thread reads one file, so it loads only the libraries of that kind.
+// Each thread reads one file, and loading code is most of a small file's time. So it loads one
+// reader, and the readers import es-toolkit by its parts.
 const READERS = {
   course: async () => (await import('./course/readCourse.js')).readCourse,
   roster: async () => (await import('./roster/readRoster.js')).readRoster,

@@ -1,35 +1,22 @@
 // A course can have 100,000 points. Maps get a few thousand that look the same.
 import { metresAlong, toMetres, toPoint } from '@lanterne/shared/geo';
-import { round } from 'es-toolkit';
+import { chunk } from 'es-toolkit/array';
+import { round } from 'es-toolkit/math';
 import simplify from 'simplify-js';
 
 const MOST_FOR_MAP = 3000;
 const MOST_FOR_PROFILE = 600;
 const MOST_FOR_OUTLINE = 200;
-// Simplifying a zigzag takes time by the square of its points, so it gets no more than this.
-const MOST_CANDIDATES = 20_000;
+// Simplifying a zigzag takes time by the square of its points, so a line is taken in stretches.
+const POINTS_PER_STRETCH = 250;
 const FINEST_TOLERANCE_M = 1;
-
-/** Points no closer together than their share of the length, each with its metres from the start. */
-function spreadOut(points) {
-  const along = metresAlong(points);
-  const spacingM = along.at(-1) / MOST_CANDIDATES;
-  const kept = [];
-  points.forEach(([lat, lon, elevation], index) => {
-    const isEnd = index === 0 || index === points.length - 1;
-    if (isEnd || along[index] - kept.at(-1).alongM >= spacingM) {
-      kept.push({ lat, lon, elevation, alongM: along[index] });
-    }
-  });
-  return kept;
-}
 
 /** At most `most` of the points: those that best keep the shape that `toXy` gives them. */
 function keepShape(points, most, toXy) {
   let kept = points.map(point => ({ point, ...toXy(point) }));
   let toleranceM = FINEST_TOLERANCE_M;
   do {
-    kept = simplify(kept, toleranceM);
+    kept = chunk(kept, POINTS_PER_STRETCH).flatMap(stretch => simplify(stretch, toleranceM));
     toleranceM *= 1.5;
   } while (kept.length > most);
   return kept.map(({ point }) => point);
@@ -37,7 +24,13 @@ function keepShape(points, most, toXy) {
 
 /** [lat, lon, elevation, metres from the start] for the bends, summits and dips of a line. */
 export function toDrawing(points) {
-  const candidates = spreadOut(points);
+  const along = metresAlong(points);
+  const candidates = points.map(([lat, lon, elevation], index) => ({
+    lat,
+    lon,
+    elevation,
+    alongM: along[index],
+  }));
   const withElevation = candidates.filter(({ elevation }) => elevation !== null);
   const kept = new Set([
     ...keepShape(candidates, MOST_FOR_MAP, point => toMetres(candidates[0], point)),

@@ -1,114 +1,86 @@
-import { parseXml, XmlElement, XmlError } from '@rgrove/parse-xml';
 import { excerpt, FileRefusal } from '../refusal.js';
+import { walkXml } from './xml.js';
 
-const DEEPEST_NESTING = 64;
 // The longest name that a checkpoint can have.
 const LONGEST_NAME = 80;
-const OTHER_FORMATS = {
-  kml: 'a KML file',
-  trainingcenterdatabase: 'a TCX file',
-  html: 'a web page',
-};
+// Devices write values such as -32768 for an elevation that they do not know.
+const LOWEST_M = -1000;
+const HIGHEST_M = 9000;
+// Garmin's routes keep the road between two route points as rpt elements inside the first.
+const POINTS = ['trkpt', 'rtept', 'rpt'];
+const OTHER_FORMATS = new Map([
+  ['kml', 'a KML file'],
+  ['trainingcenterdatabase', 'a TCX file'],
+  ['html', 'a web page'],
+]);
 
 export const EXPORT_AS_GPX = 'Export the course as a GPX file.';
 
 export const noTrack = cause =>
   new FileRefusal('NO_TRACK', cause ? `No track found. ${cause}` : 'No track found');
 
-const tooDeep = () =>
-  new FileRefusal(
-    'FILE_TOO_COMPLEX',
-    `This file nests its XML more than ${DEEPEST_NESTING} levels deep. ${EXPORT_AS_GPX}`,
-  );
-
-const tagOf = ({ name }) => name.slice(name.indexOf(':') + 1).toLowerCase();
-
-const childrenOf = (element, tag) =>
-  element.children.filter(child => child instanceof XmlElement && tagOf(child) === tag);
-
-const textOf = (element, tag) => childrenOf(element, tag)[0]?.text ?? '';
-
-const nameOf = element =>
-  textOf(element, 'name').trim().replace(/\s+/g, ' ').slice(0, LONGEST_NAME).toWellFormed();
-
-const isDeeperThan = (levels, node) =>
-  node instanceof XmlElement &&
-  (levels === 0 || node.children.some(child => isDeeperThan(levels - 1, child)));
-
-function parseRoot(text) {
-  if (!text.startsWith('<')) throw noTrack(`This is not a GPX file. ${EXPORT_AS_GPX}`);
-  if (
-    /<(\w+:)?gpx\b/i.test(text) &&
-    !/<\/(\w+:)?gpx\s*>/i.test(text) &&
-    /<(\w+:)?(trk|rte|wpt)/i.test(text)
-  ) {
-    throw new FileRefusal(
-      'FILE_CUT_OFF',
-      'This GPX file is cut off before its end. Download or export it again.',
-    );
-  }
-  try {
-    return parseXml(text, { ignoreUndefinedEntities: true }).root;
-  } catch (error) {
-    // The parser calls itself for each level, until the stack runs out.
-    if (error instanceof RangeError) throw tooDeep();
-    if (!(error instanceof XmlError)) throw error;
-    const [fault] = error.message.split(' (line ');
-    throw new FileRefusal(
-      'FILE_DAMAGED',
-      `This file is damaged or cut off at line ${error.line}: ${excerpt(fault)}. Export it again.`,
-    );
-  }
-}
+const notGpx = root =>
+  noTrack(`This is ${OTHER_FORMATS.get(root) ?? 'another kind of file'}. ${EXPORT_AS_GPX}`);
 
 /** NaN for anything but a number. Some programs write the decimal comma of their language. */
 const toNumber = (text = '') => (text.trim() === '' ? NaN : Number(text.replace(',', '.')));
+
+const toName = text => text.trim().replace(/\s+/g, ' ').slice(0, LONGEST_NAME).toWellFormed();
 
 function positionOf({ attributes }) {
   const [lat, lon] = [toNumber(attributes.lat), toNumber(attributes.lon)];
   return Math.abs(lat) <= 90 && Math.abs(lon) <= 180 ? { lat, lon } : null;
 }
 
-function readPoint(element, index) {
+function readPoint(element) {
   const position = positionOf(element);
-  if (!position) {
-    const { lat = '', lon = '' } = element.attributes;
-    throw new FileRefusal(
-      'BAD_COORDINATES',
-      `Point ${index + 1} of a track has coordinates that cannot be read: latitude "${excerpt(lat)}", longitude "${excerpt(lon)}". Correct or remove it.`,
-    );
-  }
-  const elevation = toNumber(textOf(element, 'ele'));
-  return [position.lat, position.lon, Number.isFinite(elevation) ? elevation : null];
+  if (position) return [position.lat, position.lon, null];
+  const { lat = '', lon = '' } = element.attributes;
+  throw new FileRefusal(
+    'BAD_COORDINATES',
+    `The point on line ${element.line} has coordinates that cannot be read: latitude "${excerpt(lat)}", longitude "${excerpt(lon)}". Correct or remove it.`,
+  );
 }
 
-/** A device that has no position yet records 0, 0. */
-const pointsOf = (element, tag) =>
-  childrenOf(element, tag)
-    .map(readPoint)
-    .filter(([lat, lon]) => lat !== 0 || lon !== 0);
+function readElevation(text) {
+  const metres = toNumber(text);
+  return metres >= LOWEST_M && metres <= HIGHEST_M ? metres : null;
+}
 
 /** A track or route is `{ name, segments }`, and a segment a list of [lat, lon, elevation]. */
-export function readGpx(text) {
-  const root = parseRoot(text.trim());
-  if (isDeeperThan(DEEPEST_NESTING, root)) throw tooDeep();
-  if (tagOf(root) !== 'gpx') {
-    throw noTrack(`This is ${OTHER_FORMATS[tagOf(root)] ?? 'not a GPX file'}. ${EXPORT_AS_GPX}`);
+export function readGpx(xml) {
+  if (!xml.trimStart().startsWith('<')) throw notGpx();
+  const gpx = { tracks: [], routes: [], waypoints: [] };
+  // The track, route or waypoint being read, and its newest point.
+  let item;
+  let point;
+
+  function onOpen(element) {
+    const { name, parent } = element;
+    if (parent === undefined && name !== 'gpx') throw notGpx(name);
+    if (parent === 'gpx') item = { name: '', segments: [[]] };
+    if (name === 'trkseg') item.segments.push([]);
+    if (POINTS.includes(name)) {
+      point = readPoint(element);
+      // A device that has no position yet records 0, 0.
+      if (point[0] !== 0 || point[1] !== 0) item.segments.at(-1).push(point);
+    }
   }
-  return {
-    tracks: childrenOf(root, 'trk').map(track => ({
-      name: nameOf(track),
-      segments: childrenOf(track, 'trkseg').map(segment => pointsOf(segment, 'trkpt')),
-    })),
-    routes: childrenOf(root, 'rte').map(route => ({
-      name: nameOf(route),
-      segments: [pointsOf(route, 'rtept')],
-    })),
-    waypoints: childrenOf(root, 'wpt')
-      .filter(positionOf)
-      .map((waypoint, index) => ({
-        name: nameOf(waypoint) || `Waypoint ${index + 1}`,
-        ...positionOf(waypoint),
-      })),
-  };
+
+  function onClose(element) {
+    const { name, parent, text } = element;
+    if (name === 'ele' && POINTS.includes(parent)) point[2] = readElevation(text);
+    if (name === 'name' && ['trk', 'rte', 'wpt'].includes(parent)) item.name = toName(text);
+    if (name === 'trk') gpx.tracks.push(item);
+    if (name === 'rte') gpx.routes.push(item);
+    if (name === 'wpt' && positionOf(element)) {
+      gpx.waypoints.push({
+        name: item.name || `Waypoint ${gpx.waypoints.length + 1}`,
+        ...positionOf(element),
+      });
+    }
+  }
+
+  walkXml(xml, { onOpen, onClose });
+  return gpx;
 }

@@ -1,7 +1,9 @@
 import { distanceM, metresAlong, toPoint } from '@lanterne/shared/geo';
-import { compact, groupBy, uniq } from 'es-toolkit';
+import { compact, groupBy, uniq } from 'es-toolkit/array';
 
 const JOIN_WITHIN_M = 500;
+// The server indexes a course on its main thread. More points would hold up a live event.
+const MOST_POINTS = 120_000;
 
 const isNear = (a, b) => distanceM(toPoint(a), toPoint(b)) <= JOIN_WITHIN_M;
 
@@ -29,7 +31,9 @@ function alternativesIn(chain) {
 }
 
 function toPiece(chain) {
-  const points = chain.flatMap(segment => segment.points);
+  const all = chain.flatMap(segment => segment.points);
+  const step = Math.ceil(all.length / MOST_POINTS);
+  const points = all.filter((_point, index) => index % step === 0 || index === all.length - 1);
   const names = uniq(compact([chain[0].name, chain.at(-1).name]));
   return { name: names.join(' – '), points, lengthM: metresAlong(points).at(-1) };
 }

@@ -1,4 +1,4 @@
-import { once } from 'es-toolkit';
+import { once } from 'es-toolkit/function';
 import { DateTime, Info } from 'luxon';
 import { plain, withoutNumberFormat } from './cells.js';
 

@@ -1,4 +1,4 @@
-import { sortBy, uniqBy } from 'es-toolkit';
+import { sortBy, uniqBy } from 'es-toolkit/array';
 import { plain } from './cells.js';
 import { HEADINGS } from './headings.js';
 

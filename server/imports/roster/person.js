@@ -1,5 +1,6 @@
 import { routes } from '@lanterne/shared/api';
-import { compact, mapValues } from 'es-toolkit';
+import { compact } from 'es-toolkit/array';
+import { mapValues } from 'es-toolkit/object';
 import { excerpt, SkippedRow } from '../refusal.js';
 import { plain, readYesNo, withoutNumberFormat, withoutPlaceholder } from './cells.js';
 import { readIsMinor } from './minor.js';

@@ -1,6 +1,8 @@
 // Finds the table in a roster's text: its separator, its header and its rows.
 import { MAX_PARTICIPANTS } from '@lanterne/shared/constants';
-import { compact, isEqual, mapValues, maxBy, median } from 'es-toolkit';
+import { compact, maxBy } from 'es-toolkit/array';
+import { median } from 'es-toolkit/math';
+import { mapValues } from 'es-toolkit/object';
 import Papa from 'papaparse';
 import { FileRefusal } from '../refusal.js';
 import { tidy } from './cells.js';
@@ -9,6 +11,7 @@ import { guessAgeField } from './minor.js';
 
 const SEPARATORS = [',', ';', '\t', '|'];
 const HEADER_WITHIN_ROWS = 50;
+const HEADER_WITHIN_CHARACTERS = 50_000;
 // Leaves room for rows that will be skipped, and keeps the list of them readable.
 const MOST_ROWS = 5 * MAX_PARTICIPANTS;
 const MOST_COLUMNS = 500;
@@ -29,7 +32,7 @@ function splitRows(text, delimiter, most) {
     delimiter,
     newline: '\n',
     step({ data, errors }, parser) {
-      const cells = data.slice(0, MOST_COLUMNS).map(tidy);
+      const cells = data.slice(0, MOST_COLUMNS).map(cell => cell && tidy(cell));
       if (cells.some(Boolean)) rows.push({ line, cells, hasOpenQuote: errors.length > 0 });
       if (rows.length === most) parser.abort();
       line += data.join('').split('\n').length;
@@ -84,7 +87,7 @@ function readRows(text, { separator, headings, firstLine }) {
       `A quotation mark on line ${broken.line} is misplaced or never closed. Correct it, or export the file again if it was cut off.`,
     );
   }
-  return rows.filter(({ line, cells }) => line >= firstLine && !isEqual(cells, headings));
+  return rows.filter(({ line, cells }) => line >= firstLine && cells.join() !== headings.join());
 }
 
 /**
@@ -95,7 +98,7 @@ export function readTable(fileText) {
   const text = fileText.replace(/\r\n?/g, '\n');
   const previews = SEPARATORS.map(separator => ({
     separator,
-    rows: splitRows(text, separator, HEADER_WITHIN_ROWS),
+    rows: splitRows(text.slice(0, HEADER_WITHIN_CHARACTERS), separator, HEADER_WITHIN_ROWS),
   }));
   const shape = findHeader(previews) ?? assumeOrder(previews);
   const { columns, headings, width } = shape;
