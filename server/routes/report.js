@@ -1,1 +1,9 @@
-export const reportHandlers = {};
+import { reportPage } from '../pages/reportPage.js';
+import { compileReport } from '../services/report.js';
+import { reportCsv, reportView } from '../views/report.js';
+
+export const reportHandlers = {
+  getReport: (ctx, { id }) => compileReport(ctx, id).then(reportView),
+  getReportPage: (ctx, { id }) => compileReport(ctx, id).then(reportPage),
+  getReportCsv: (ctx, { id }) => compileReport(ctx, id).then(reportCsv),
+};
