@@ -1,0 +1,55 @@
+import { StyleSheet, View } from 'react-native';
+import { Figure } from '../../../components/Figure.jsx';
+import { Text } from '../../../components/Text.jsx';
+import { Tone } from '../../../components/Tone.jsx';
+import { useIsWide } from '../../../components/useIsWide.js';
+import { corners, space, tones } from '../../../theme/index.js';
+
+export function Summary({ report: { figures, tallies } }) {
+  const isWide = useIsWide();
+  return (
+    <Tone name="dark">
+      <View style={styles.panel}>
+        <View style={styles.figures}>
+          {figures.map(figure => (
+            <Figure
+              key={figure.label}
+              {...figure}
+              variant={isWide ? 'figure' : 'heading'}
+              style={isWide ? styles.spread : styles.half}
+            />
+          ))}
+        </View>
+        <View style={styles.tallies}>
+          {tallies.map(({ label, value }) => (
+            <View key={label} style={isWide && styles.tally}>
+              <Text variant="small" color="muted" style={styles.tallyLabel}>
+                {label}
+              </Text>
+              <Text variant="small" style={styles.tallyValue}>
+                {value}
+              </Text>
+            </View>
+          ))}
+        </View>
+      </View>
+    </Tone>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {
+    gap: space.md,
+    paddingVertical: space.lg,
+    paddingHorizontal: space.xl,
+    borderRadius: corners.sheet,
+    backgroundColor: tones.dark.panel,
+  },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.sm },
+  spread: { flexGrow: 1 },
+  half: { width: '50%' },
+  tallies: { gap: space.xs, paddingTop: space.md, borderTopWidth: 1, borderColor: tones.dark.rule },
+  tally: { flexDirection: 'row' },
+  tallyLabel: { minWidth: 88 },
+  tallyValue: { flexShrink: 1 },
+});

@@ -1,0 +1,74 @@
+import { routes } from '@lanterne/shared/api';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../../components/Button.jsx';
+import { FormField } from '../../../components/form/FormField.jsx';
+import { useCheckedForm } from '../../../components/form/useCheckedForm.js';
+import { Notice } from '../../../components/Notice.jsx';
+import { Sheet } from '../../../components/Sheet.jsx';
+import { Text } from '../../../components/Text.jsx';
+import { useAccountForMutation } from '../../../data/fieldApi.js';
+import { formatPerson } from '../../../i18n/format.js';
+import { t } from '../../../i18n/index.js';
+import { useEventId } from '../../../navigation/eventId.js';
+import { space } from '../../../theme/index.js';
+
+const MOST_NAMED = 12;
+const USUAL_NOTES = ['reached', 'seen', 'swept', 'absent'];
+const schema = routes.accountFor.body.pick({ note: true });
+
+function namesOf(people) {
+  const names = people.slice(0, MOST_NAMED).map(formatPerson).join(', ');
+  const count = people.length - MOST_NAMED;
+  return count > 0 ? t('rollCall.account.andMore', { names, count }) : names;
+}
+
+/** Takes the note that says what became of the `people`. */
+export function AccountForSheet({ people, onSaved, onClose }) {
+  const id = useEventId();
+  const [accountFor] = useAccountForMutation();
+  const form = useCheckedForm({
+    schema,
+    defaultValues: { note: '' },
+    async onSubmit({ note }) {
+      await accountFor({ id, participantIds: people.map(person => person.id), note }).unwrap();
+      onSaved(people);
+      onClose();
+    },
+  });
+  const write = note => form.setValue('note', note, { shouldValidate: true });
+
+  const footer = (
+    <>
+      <Notice text={form.problem} />
+      <Button
+        isLarge
+        kind="action"
+        label={t('rollCall.account.submit')}
+        isBusy={form.isBusy}
+        onPress={form.submit}
+      />
+    </>
+  );
+  return (
+    <Sheet
+      label={t('common.sections.RollCall')}
+      title={t('rollCall.account.title', { count: people.length, name: people[0].name })}
+      hasChanges={form.hasChanges}
+      footer={footer}
+      onClose={onClose}
+    >
+      <Text color="muted">{namesOf(people)}</Text>
+      <FormField multiline form={form} name="note" label={t('rollCall.account.note')} />
+      <View style={styles.usual}>
+        {USUAL_NOTES.map(key => t(`rollCall.account.usual.${key}`)).map(note => (
+          <Button key={note} label={note} onPress={() => write(note)} style={styles.grow} />
+        ))}
+      </View>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  usual: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  grow: { flexGrow: 1 },
+});

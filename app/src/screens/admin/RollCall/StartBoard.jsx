@@ -1,0 +1,39 @@
+import { startBoardCategoryOf } from '@lanterne/shared/rules';
+import { joinFacts } from '../../../i18n/format.js';
+import { t } from '../../../i18n/index.js';
+import { Board } from './Board.jsx';
+import { BoardRow } from './BoardRow.jsx';
+import { START_BOARD } from './categories.js';
+import { batteryColumn, lastFixColumn } from './columns.jsx';
+import { GroupCover } from './GroupCover.jsx';
+import { useBoard } from './useBoard.js';
+import { Verdict } from './Verdict.jsx';
+import { startBoardVerdict } from './verdicts.js';
+import { WhereaboutsSheet } from './WhereaboutsSheet.jsx';
+import { batteryWords, lastFixWords, startBoardDetailOf } from './words.js';
+
+export function StartBoard({ records, now, children }) {
+  const board = useBoard({
+    records,
+    now,
+    categories: START_BOARD,
+    categoryOf: startBoardCategoryOf,
+    detailOf: startBoardDetailOf,
+  });
+  const factsOf = person =>
+    joinFacts(person.group, lastFixWords(person, now), batteryWords(person));
+
+  return (
+    <Board
+      label={t('rollCall.startBoard')}
+      board={board}
+      columns={[lastFixColumn(now), batteryColumn]}
+      aside={<GroupCover records={records} now={now} filters={board.filters} />}
+      drawRow={row => <BoardRow {...row} facts={factsOf(row.person)} />}
+      drawSheet={sheet => <WhereaboutsSheet {...sheet} layout={records.layout} now={now} />}
+    >
+      {children}
+      <Verdict {...startBoardVerdict(records, now)} />
+    </Board>
+  );
+}

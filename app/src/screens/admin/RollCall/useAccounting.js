@@ -1,0 +1,27 @@
+import { rollCallCategoryOf } from '@lanterne/shared/rules';
+import { useState } from 'react';
+
+/**
+ * Of the unaccounted: those `listed` among the rows, those `ticked`, and those whom HQ is `noting`.
+ * A tick outlasts a search, so bibs read out over the radio can be gathered one by one.
+ */
+export function useAccounting({ event, participants }, rows, now) {
+  const [ticks, setTicks] = useState({});
+  const [noting, setNoting] = useState(null);
+  const isUnaccounted = person => rollCallCategoryOf(person, event, now) === 'unaccounted';
+  const isTicked = ({ id }) => ticks[id] === true;
+
+  const tick = (people, isOn) =>
+    setTicks(held => ({ ...held, ...Object.fromEntries(people.map(({ id }) => [id, isOn])) }));
+
+  return {
+    listed: rows.filter(isUnaccounted),
+    ticked: participants.filter(isTicked).filter(isUnaccounted),
+    noting,
+    isUnaccounted,
+    isTicked,
+    tick,
+    untick: people => tick(people, false),
+    setNoting,
+  };
+}

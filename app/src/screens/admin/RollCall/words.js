@@ -1,0 +1,77 @@
+// What the start board and the roll call say of one person.
+import { LOW_BATTERY_LEVEL, MINUTE_MS, OFF_COURSE_M } from '@lanterne/shared/constants';
+import { nearestPlace } from '@lanterne/shared/rules';
+import {
+  formatAgo,
+  formatBattery,
+  formatDistance,
+  formatKm,
+  joinFacts,
+} from '../../../i18n/format.js';
+import { t } from '../../../i18n/index.js';
+import { lacksGuardianConsent, signInStepOf } from '../Roster/status.js';
+
+export const batteryWords = ({ battery }) =>
+  battery !== null && t('rollCall.battery', { level: formatBattery(battery) });
+
+export const hasLowBattery = ({ battery }) => battery !== null && battery < LOW_BATTERY_LEVEL;
+
+export const lastFixWords = ({ lastFixAt }, now) =>
+  lastFixAt && t('rollCall.lastFix', { ago: formatAgo(lastFixAt, now) });
+
+/** A minor's guardian who can be called, or null. */
+export const guardianOf = ({ isMinor, guardian }) => (isMinor && guardian?.phone ? guardian : null);
+
+function silenceWords({ lastFixAt, lastContactAt }, now) {
+  if (now - Date.parse(lastContactAt) < MINUTE_MS) return t('rollCall.reasons.noGps');
+  return !lastFixAt && t('rollCall.reasons.neverReported');
+}
+
+/** Everything that is wrong, so that one call can mend it all. */
+export function startBoardDetailOf(person, { category, now }) {
+  if (category === 'done') return t(`common.standing.${person.state}`);
+  return joinFacts(
+    category === 'not_signed_in' &&
+      lacksGuardianConsent(person) &&
+      t('roster.step.guardian_needed'),
+    category === 'consent_missing' && t(`roster.step.${signInStepOf(person)}`),
+    category === 'silent' && silenceWords(person, now),
+    ...person.phoneProblems.map(problem => t(`rollCall.problems.${problem}`)),
+    person.phoneChangedAt && t('roster.phone.changed'),
+  );
+}
+
+const TROUBLES = ['stopped', 'alerting', 'signal_lost', 'untracked'];
+
+export function rollCallDetailOf(person, { category, standing }) {
+  const isExpected = category === 'unaccounted' || (category === 'not_started' && person.consentAt);
+  const wasHeard = person.lastFixAt || person.positionsDeletedAt;
+  return joinFacts(
+    TROUBLES.includes(standing) && t(`common.standing.${standing}`),
+    category === 'accounted_for' && person.accountedFor.note,
+    category === 'not_started' && !person.consentAt && t(`roster.step.${signInStepOf(person)}`),
+    isExpected && !wasHeard && t('rollCall.reasons.neverReported'),
+    ['on_course', 'unaccounted'].includes(category) &&
+      wasHeard &&
+      !person.hasSetOff &&
+      t('rollCall.reasons.notSetOff'),
+    person.isNonStarter && t('rollCall.reasons.nonStarter'),
+  );
+}
+
+/** Their last position, as `{ onCourse, nearby }`, or null when there is none. */
+export function whereaboutsOf(person, layout) {
+  const { lat, courseM, offCourseM } = person;
+  if (lat === null) return null;
+  const place = nearestPlace(layout, person);
+  return {
+    onCourse: joinFacts(
+      courseM !== null && t('rollCall.place.km', { km: formatKm(courseM) }),
+      offCourseM > OFF_COURSE_M &&
+        t('rollCall.place.offCourse', { distance: formatDistance(offCourseM) }),
+    ),
+    nearby:
+      place &&
+      t('rollCall.place.near', { distance: formatDistance(place.distanceM), name: place.name }),
+  };
+}
