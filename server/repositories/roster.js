@@ -1,7 +1,7 @@
 import { queryRows } from '../db/query.js';
 
 export const listBibs = (db, eventId) =>
-  queryRows(db, 'SELECT bib_key, name FROM participants WHERE event_id = $1', [eventId]);
+  queryRows(db, 'SELECT bib_key, name, is_minor FROM participants WHERE event_id = $1', [eventId]);
 
 export function insertParticipants(db, eventId, people) {
   const columns = ['bib', 'bibKey', 'name', 'group', 'phone', 'isMinor'];

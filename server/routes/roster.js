@@ -8,6 +8,6 @@ export const rosterHandlers = {
     importRoster(ctx, session, id, { bytes: body, allAdults: query.allAdults }),
   getRosterTemplate: () => toCsv([TEMPLATE_HEADER]),
   addParticipant: (ctx, { id, body }) => addParticipant(ctx, id, body),
-  updateParticipant: (ctx, { id, body }) => editParticipant(ctx, id, body),
+  updateParticipant: (ctx, { id, session, body }) => editParticipant(ctx, session, id, body),
   removeParticipant: (ctx, { id }) => removeParticipant(ctx, id),
 };

@@ -6,6 +6,7 @@ import { findNewestAlertOf } from '../repositories/alerts.js';
 import { deleteParticipant, insertParticipants, listBibs } from '../repositories/roster.js';
 import { participantView } from '../views/participant.js';
 import { withLockedEvent } from './events.js';
+import { changeMinorFlag } from './guardianConsent.js';
 import { endSessionsOf } from './sessions.js';
 import { changeParticipant, loadParticipant, withParticipant } from './watch.js';
 
@@ -43,10 +44,11 @@ export const addParticipant = (ctx, eventId, person) =>
     return participantView(await loadParticipant(tx, id));
   }).catch(refuseTakenBib);
 
-export const editParticipant = (ctx, id, details) =>
+export const editParticipant = (ctx, session, id, { isMinor, ...details }) =>
   withParticipant(ctx, id, async (tx, participant) => {
     const changes = { ...details, bibKey: bibKey(details.bib ?? participant.bib) };
-    const edited = await changeParticipant(tx, participant, { changes });
+    const renamed = await changeParticipant(tx, participant, { changes });
+    const edited = await changeMinorFlag(tx, renamed, isMinor ?? participant.isMinor, session);
     tellHq(tx, edited.eventId, 'changed', ROSTER_CHANGED);
     tellPhone(tx, id, 'changed', ROSTER_CHANGED);
     return participantView(edited);

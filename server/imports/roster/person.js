@@ -1,4 +1,5 @@
 import { routes } from '@lanterne/shared/api';
+import { bibKey } from '@lanterne/shared/rules';
 import { compact } from 'es-toolkit/array';
 import { mapValues } from 'es-toolkit/object';
 import { excerpt, SkippedRow } from '../refusal.js';
@@ -7,7 +8,7 @@ import { readIsMinor } from './minor.js';
 
 const DETAILS_FORM = routes.addParticipant.body.omit({ isMinor: true });
 const FAMILY_NAME_FIRST = /^[\p{sc=Hangul}\p{sc=Han}]+$/u;
-const SCIENTIFIC_NOTATION = /^\d([.,]\d+)?e\+?\d+$/i;
+const SCIENTIFIC_NOTATION = /^\d([.,]\d+)?e\+\d+$/i;
 
 /** A row has to pass the same checks as the form that it stands in for. */
 function checkAsForm(form, record, whose) {
@@ -49,13 +50,18 @@ function readName(values) {
   return name;
 }
 
-function readPhone(cell = '') {
-  if (SCIENTIFIC_NOTATION.test(cell)) {
-    throw new SkippedRow(
-      `The spreadsheet shortened a phone number to "${excerpt(cell)}". Format that column as text`,
-    );
-  }
-  const phone = cell.normalize('NFKC').replace(/^(\d+)[.,]00?$/, '$1');
+/** A spreadsheet writes a long number as 8.21E+11, and its last digits are gone. */
+function readDigits(cell = '') {
+  if (!SCIENTIFIC_NOTATION.test(cell)) return cell.normalize('NFKC');
+  throw new SkippedRow(
+    `The spreadsheet shortened a number to "${excerpt(cell)}". Format that column as text`,
+  );
+}
+
+const readBib = cell => withoutNumberFormat(readDigits(cell));
+
+function readPhone(cell) {
+  const phone = readDigits(cell).replace(/^(\d+)[.,]00?$/, '$1');
   return /\d/.test(phone) ? phone : '';
 }
 
@@ -63,9 +69,7 @@ function readPhone(cell = '') {
 function readConsent(values) {
   const answer = values.guardianConsent ?? '';
   if (!readYesNo(answer) && answer !== '동의') return null;
-  const guardianBib = /\d/.test(values.guardianBib)
-    ? withoutNumberFormat(values.guardianBib)
-    : undefined;
+  const guardianBib = /\d/.test(values.guardianBib) ? readBib(values.guardianBib) : undefined;
   const consent = {
     name: readName({ name: values.guardianName }),
     phone: readPhone(values.guardianPhone),
@@ -84,12 +88,17 @@ function readConsent(values) {
 export function readPerson(cells, rules) {
   const values = mapValues(cells, withoutPlaceholder);
   const details = {
-    bib: withoutNumberFormat(values.bib),
+    bib: readBib(values.bib),
     name: readName(values),
     group: values.group ?? '',
     phone: readPhone(values.phone),
   };
   const person = checkAsForm(DETAILS_FORM, details, 'The');
   const isMinor = readIsMinor(cells, rules);
-  return { ...person, isMinor, consent: isMinor ? readConsent(values) : null };
+  return {
+    ...person,
+    bibKey: bibKey(person.bib),
+    isMinor,
+    consent: isMinor ? readConsent(values) : null,
+  };
 }

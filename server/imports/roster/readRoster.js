@@ -1,4 +1,3 @@
-import { bibKey } from '@lanterne/shared/rules';
 import { readText } from '../fileText.js';
 import { excerpt, FileRefusal, SkippedRow } from '../refusal.js';
 import { isCrossATick } from './minor.js';
@@ -48,10 +47,10 @@ export function readRoster(bytes, options) {
     try {
       if (fault) throw new SkippedRow(fault);
       const person = readPerson(values, rules);
-      const earlier = people.get(bibKey(person.bib));
+      const earlier = people.get(person.bibKey);
       if (earlier)
         throw new SkippedRow(`Duplicate bib: line ${earlier.row} gives it to ${earlier.name}`);
-      people.set(bibKey(person.bib), { row: line, ...person });
+      people.set(person.bibKey, { row: line, ...person });
     } catch (error) {
       if (!(error instanceof SkippedRow)) throw error;
       skipped.push({ row: line, bib: excerpt(values.bib), reason: error.message });

@@ -9,7 +9,8 @@ import { tidy } from './cells.js';
 import { findColumns } from './columns.js';
 import { guessAgeField } from './minor.js';
 
-const SEPARATORS = [',', ';', '\t', '|'];
+// A tie goes to the first, and names hold commas.
+const SEPARATORS = ['\t', ';', '|', ','];
 const HEADER_WITHIN_ROWS = 50;
 const HEADER_WITHIN_CHARACTERS = 50_000;
 // Leaves room for rows that will be skipped, and keeps the list of them readable.
