@@ -1,5 +1,24 @@
+import { StyleSheet } from 'react-native';
+import { Loaded } from '../../components/Loaded.jsx';
 import { Screen } from '../../components/Screen.jsx';
+import { useEventQuery, useLayoutQuery } from '../../data/eventQueries.js';
+import { useEventId } from '../../navigation/eventId.js';
+import { Steps } from './EventSetup/Steps.jsx';
 
 export function EventSetupScreen() {
-  return <Screen />;
+  const eventId = useEventId();
+  const queries = [useEventQuery(eventId), useLayoutQuery(eventId)];
+
+  return (
+    <Screen isFixed maxWidth={1600} style={styles.screen}>
+      <Loaded queries={queries}>
+        {(event, layout) => <Steps event={event} layout={layout} />}
+      </Loaded>
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  // Each step sets its own margins, since a phone's map runs from edge to edge.
+  screen: { gap: 0, padding: 0 },
+});

@@ -4,7 +4,7 @@ import { SelectField } from '../../../components/form/SelectField.jsx';
 import { useTimeZonesQuery } from '../../../data/eventsApi.js';
 import { t } from '../../../i18n/index.js';
 import { DateTimeField } from './DateTimeField.jsx';
-import { FieldPair } from './FieldPair.jsx';
+import { FieldRow } from './FieldRow.jsx';
 
 const SPORT_OPTIONS = SPORTS.map(sport => ({ value: sport, label: t(`events.sports.${sport}`) }));
 
@@ -34,11 +34,11 @@ export function EventFields({ form }) {
 
   return (
     <>
-      <FieldPair>
+      <FieldRow>
         <FormField {...field('name')} autoCapitalize="words" onSubmitEditing={form.submit} />
         <FormField {...field('sport')} as={SelectField} options={SPORT_OPTIONS} />
-      </FieldPair>
-      <FieldPair>
+      </FieldRow>
+      <FieldRow>
         <FormField
           {...field('startAt')}
           as={DateTimeField}
@@ -46,8 +46,8 @@ export function EventFields({ form }) {
           onChange={handleStart}
         />
         <FormField {...field('endAt')} as={DateTimeField} hint={t('events.fields.endHint')} />
-      </FieldPair>
-      <FieldPair>
+      </FieldRow>
+      <FieldRow>
         <FormField {...field('timeZone')} as={TimeZoneField} />
         <FormField
           {...field('stopThresholdSec')}
@@ -55,7 +55,7 @@ export function EventFields({ form }) {
           hint={t('events.fields.thresholdHint')}
           onSubmitEditing={form.submit}
         />
-      </FieldPair>
+      </FieldRow>
     </>
   );
 }

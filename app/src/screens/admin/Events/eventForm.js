@@ -10,7 +10,8 @@ import { readNumber, typedNumber } from './typedNumber.js';
 const { body } = routes.createEvent;
 
 const toMinutes = seconds => String(Number((seconds / 60).toFixed(2)));
-const toWallClock = (moment, event) => inEventZone(moment, event).toFormat("yyyy-MM-dd'T'HH:mm");
+export const toWallClock = (moment, event) =>
+  inEventZone(moment, event).toFormat("yyyy-MM-dd'T'HH:mm");
 
 export const newEventSchema = body.extend({
   stopThresholdSec: z
