@@ -7,6 +7,7 @@ export { createPlan, eventStatus, isInWindow, windowOpensAt } from './plan.js';
 export { coveredM, linePositionM } from './progress.js';
 export {
   countStillOut,
+  isAccountedFor,
   isLastCall,
   looseEndsOf,
   rollCallCategoryOf,

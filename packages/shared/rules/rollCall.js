@@ -25,7 +25,8 @@ export function startBoardCategoryOf(participant, { opensAt }, now) {
 }
 
 /** A note no longer says what became of someone who was tracked again after it was written. */
-const isAccountedFor = ({ accountedFor, lastFixAt }) => toMs(accountedFor?.at) > toMs(lastFixAt);
+export const isAccountedFor = ({ accountedFor, lastFixAt }) =>
+  toMs(accountedFor?.at) > toMs(lastFixAt);
 
 /** Losing a phone or a guardian's consent ends someone's tracking, and does not bring them in. */
 const wasSeenOut = ({ state, lastFixAt, hasSetOff }) =>
