@@ -1,18 +1,11 @@
 // What HQ asks and decides about people in the field.
 import polyline from '@mapbox/polyline';
 import { api } from './api.js';
+import { keepWhileRenewed } from './feed/keepWhileRenewed.js';
 import { changesLiveList } from './feed/liveLists.js';
 
-export const {
-  useTrailQuery,
-  useMarkParticipantMutation,
-  useReleaseBibMutation,
-  useMarkNonStartersMutation,
-  useAccountForMutation,
-  useRaiseAlertMutation,
-} = api.injectEndpoints({
+const fieldApi = api.injectEndpoints({
   endpoints: build => ({
-    /** Takes `{ id, lastFixAt }`, so that each new fix fetches the trail again. */
     trail: build.query({
       query: ({ id }) => ({ name: 'getTrail', args: { id } }),
       transformResponse: (trail, _meta, { id }) => ({
@@ -29,3 +22,20 @@ export const {
     raiseAlert: build.mutation(changesLiveList('raiseAlert', 'alerts')),
   }),
 });
+
+export const {
+  useMarkParticipantMutation,
+  useReleaseBibMutation,
+  useMarkNonStartersMutation,
+  useAccountForMutation,
+  useRaiseAlertMutation,
+} = fieldApi;
+
+/** The query of a participant's trail, fetched again with each new fix. With nobody, it rests. */
+export function useTrail(participant) {
+  const { id, lastFixAt } = participant ?? {};
+  return keepWhileRenewed(
+    fieldApi.useTrailQuery({ id, lastFixAt }, { skip: !lastFixAt }),
+    lastFixAt && id,
+  );
+}
