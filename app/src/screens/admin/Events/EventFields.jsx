@@ -4,7 +4,7 @@ import { SelectField } from '../../../components/form/SelectField.jsx';
 import { useTimeZonesQuery } from '../../../data/eventsApi.js';
 import { t } from '../../../i18n/index.js';
 import { DateTimeField } from './DateTimeField.jsx';
-import { FieldRow } from './FieldRow.jsx';
+import { FieldPair } from './FieldPair.jsx';
 
 const SPORT_OPTIONS = SPORTS.map(sport => ({ value: sport, label: t(`events.sports.${sport}`) }));
 
@@ -34,11 +34,11 @@ export function EventFields({ form }) {
 
   return (
     <>
-      <FieldRow>
+      <FieldPair>
         <FormField {...field('name')} autoCapitalize="words" onSubmitEditing={form.submit} />
         <FormField {...field('sport')} as={SelectField} options={SPORT_OPTIONS} />
-      </FieldRow>
-      <FieldRow>
+      </FieldPair>
+      <FieldPair>
         <FormField
           {...field('startAt')}
           as={DateTimeField}
@@ -46,8 +46,8 @@ export function EventFields({ form }) {
           onChange={handleStart}
         />
         <FormField {...field('endAt')} as={DateTimeField} hint={t('events.fields.endHint')} />
-      </FieldRow>
-      <FieldRow>
+      </FieldPair>
+      <FieldPair>
         <FormField {...field('timeZone')} as={TimeZoneField} />
         <FormField
           {...field('stopThresholdSec')}
@@ -55,7 +55,7 @@ export function EventFields({ form }) {
           hint={t('events.fields.thresholdHint')}
           onSubmitEditing={form.submit}
         />
-      </FieldRow>
+      </FieldPair>
     </>
   );
 }

@@ -1,7 +1,7 @@
 import { FormField } from '../../../../components/form/FormField.jsx';
 import { t } from '../../../../i18n/index.js';
 import { EventFields } from '../../Events/EventFields.jsx';
-import { FieldRow } from '../../Events/FieldRow.jsx';
+import { FieldPair } from '../../Events/FieldPair.jsx';
 
 export function DetailsFields({ form }) {
   const field = (name, inputMode) => (
@@ -18,15 +18,17 @@ export function DetailsFields({ form }) {
   return (
     <>
       <EventFields form={form} />
-      <FieldRow>
+      <FieldPair>
         {field('hqPhone', 'tel')}
         {field('emergencyPhone', 'tel')}
-      </FieldRow>
-      <FieldRow>
-        {field('laps', 'numeric')}
-        {field('ageOfMajority', 'numeric')}
+      </FieldPair>
+      <FieldPair>
+        <FieldPair>
+          {field('laps', 'numeric')}
+          {field('ageOfMajority', 'numeric')}
+        </FieldPair>
         {field('keepPositionsDays', 'numeric')}
-      </FieldRow>
+      </FieldPair>
     </>
   );
 }
