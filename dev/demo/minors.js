@@ -16,7 +16,7 @@ export async function addMinors(server, event) {
 
   async function answer(child, ...answers) {
     const link = await createGuardianLink(server, child);
-    for (const each of answers) await link.send({ ...guardianOf(child), answer: each });
+    for (const each of answers) await link.send(each, guardianOf(child));
     return link;
   }
 
