@@ -1,12 +1,15 @@
 import { useState } from 'react';
 import { useRuntime, useSubscribed } from '../../data/runtimeHooks.js';
+import { useNudges } from '../../data/useNudges.js';
 import { ConsentRequest } from './Consent/ConsentRequest.jsx';
 import { Declined } from './Consent/Declined.jsx';
 import { GuardianNeeded } from './Consent/GuardianNeeded.jsx';
 
 export function ConsentScreen() {
-  const { participant, event, ride } = useSubscribed(useRuntime().ride);
+  const tracking = useRuntime().ride;
+  const { participant, event, ride, alert } = useSubscribed(tracking);
   const [isReconsidering, setIsReconsidering] = useState(false);
+  useNudges(tracking);
   // Signing out empties the ride a moment before the navigator takes this screen away.
   if (!ride) return null;
 
@@ -19,7 +22,7 @@ export function ConsentScreen() {
     <ConsentRequest
       participant={participant}
       event={event}
-      ride={ride}
+      mayNeedHelp={Boolean(alert) || ride.distanceM > 0}
       onDeclined={() => setIsReconsidering(false)}
     />
   );

@@ -9,13 +9,15 @@ import { Screen } from '../../../components/Screen.jsx';
 import { useRuntime } from '../../../data/runtimeHooks.js';
 import { t } from '../../../i18n/index.js';
 import { sizes } from '../../../theme/index.js';
+import { HelpPanel } from '../RideStatus/HelpPanel.jsx';
 import { LocationBlocked } from './LocationBlocked.jsx';
 import { SignOutButton } from './SignOutButton.jsx';
 import { Terms } from './Terms.jsx';
 import { useAgreement } from './useAgreement.js';
 import { WindowCard } from './WindowCard.jsx';
 
-export function ConsentRequest({ participant, event, ride, onDeclined }) {
+/** `mayNeedHelp` is for someone who meets this screen out on the course, or with an alert open. */
+export function ConsentRequest({ participant, event, mayNeedHelp, onDeclined }) {
   const { declineConsent } = useRuntime().ride;
   const [isConfirmed, setIsConfirmed] = useState(false);
   const [isReminded, setIsReminded] = useState(false);
@@ -54,7 +56,8 @@ export function ConsentRequest({ participant, event, ride, onDeclined }) {
   return (
     <Screen maxWidth={sizes.formWidth} footer={footer} style={styles.page}>
       <Heading label={event.name} title={t('consent.title')} />
-      <WindowCard window={ride.window} leadMin={event.trackingLeadMin} />
+      {mayNeedHelp && <HelpPanel />}
+      <WindowCard event={event} />
       <Terms participant={participant} event={event} />
       <View style={styles.waysOut}>
         <Button

@@ -6,6 +6,7 @@ import { Screen } from '../../../components/Screen.jsx';
 import { formatPerson } from '../../../i18n/format.js';
 import { t } from '../../../i18n/index.js';
 import { sizes, space } from '../../../theme/index.js';
+import { HelpPanel } from '../RideStatus/HelpPanel.jsx';
 
 /** A state that Consent cannot get past. Children are the ways forward. Help still works. */
 export function NotTracked({ participant, title, text, children }) {
@@ -14,10 +15,11 @@ export function NotTracked({ participant, title, text, children }) {
       <Heading label={formatPerson(participant)} title={title} />
       <Notice color="signal" icon={EyeOff} title={t('consent.notTracked')} text={text} />
       <View style={styles.actions}>{children}</View>
+      <HelpPanel />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  actions: { gap: space.sm },
+  actions: { flexGrow: 1, gap: space.sm },
 });

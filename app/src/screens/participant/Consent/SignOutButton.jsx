@@ -1,21 +1,14 @@
+import { useState } from 'react';
 import { Button } from '../../../components/Button.jsx';
-import { Notice } from '../../../components/Notice.jsx';
-import { useAttempt } from '../../../components/useAttempt.js';
-import { useRuntime } from '../../../data/runtimeHooks.js';
 import { t } from '../../../i18n/index.js';
+import { SignOutConfirm } from '../RideStatus/SignOutConfirm.jsx';
 
 export function SignOutButton() {
-  const { ride } = useRuntime();
-  const { attempt, isBusy, problem } = useAttempt();
+  const [isAsking, setIsAsking] = useState(false);
   return (
     <>
-      <Button
-        kind="plain"
-        label={t('common.signOut')}
-        isBusy={isBusy}
-        onPress={() => attempt(ride.signOut)}
-      />
-      <Notice text={problem} />
+      <Button kind="plain" label={t('common.signOut')} onPress={() => setIsAsking(true)} />
+      {isAsking && <SignOutConfirm onClose={() => setIsAsking(false)} />}
     </>
   );
 }

@@ -7,18 +7,18 @@ import { t } from '../../../i18n/index.js';
 import { colors, corners, space, stateColors } from '../../../theme/index.js';
 
 /** The tracking window, with the time before the start drawn to scale beside the race. */
-export function WindowCard({ window, leadMin }) {
-  const [opensAt, startAt, endAt] = [window.opensAt, window.startAt, window.endAt].map(Date.parse);
-  const [firstDay, lastDay] = [opensAt, endAt].map(moment => formatDate(moment, window));
+export function WindowCard({ event }) {
+  const [opensAt, startAt, endAt] = [event.opensAt, event.startAt, event.endAt].map(Date.parse);
+  const [firstDay, lastDay] = [opensAt, endAt].map(moment => formatDate(moment, event));
 
   return (
     <Tone name="dark">
       <View style={styles.card}>
         <View style={styles.ends}>
-          <Figure label={t('consent.window.from')} value={formatTime(opensAt, window)} />
+          <Figure label={t('consent.window.from')} value={formatTime(opensAt, event)} />
           <Figure
             label={t('consent.window.until')}
-            value={formatTime(endAt, window)}
+            value={formatTime(endAt, event)}
             style={styles.last}
           />
         </View>
@@ -31,7 +31,7 @@ export function WindowCard({ window, leadMin }) {
           {lastDay !== firstDay && <Text variant="smallStrong">{lastDay}</Text>}
         </View>
         <Text variant="small" color="muted">
-          {t('consent.window.summary', { minutes: leadMin })}
+          {t('consent.window.summary', { minutes: event.trackingLeadMin })}
         </Text>
       </View>
     </Tone>
