@@ -1,10 +1,9 @@
 import 'leaflet/dist/leaflet.css';
-import { MapContainer, Pane } from 'react-leaflet';
+import { MapContainer, Pane, TileLayer } from 'react-leaflet';
 import { StyleSheet, View } from 'react-native';
 import { MAX_ZOOM, MIN_ZOOM } from '../../../components/map/camera.js';
 import { DOT_LEVEL, levelOf } from '../../../components/map/layers/symbols.js';
 import { DotLayer } from './DotLayer.jsx';
-import { Ground } from './Ground.jsx';
 import './map.css';
 import { MarkerLayer } from './MarkerLayer.jsx';
 import { meridianNear, toLatLng } from './positions.js';
@@ -34,13 +33,13 @@ function LeafletMap({ tileUrl, shapes, dots, markers, ...viewport }) {
 
   return (
     <MapContainer
-      className="map"
+      className={tileUrl ? 'map' : 'map map-grid'}
       center={toLatLng(camera, meridian)}
       zoom={camera.zoom}
       {...OPTIONS}
     >
       <Viewport {...viewport} />
-      <Ground tileUrl={tileUrl} />
+      {tileUrl && <TileLayer className="map-tiles" url={tileUrl} maxZoom={MAX_ZOOM} />}
       <ShapeLayer shapes={shapes} meridian={meridian} />
       <Pane name="marks">
         <MarkerLayer markers={markers.filter(isBelowDots)} meridian={meridian} />

@@ -26,11 +26,12 @@
   z-index: 450;
 }
 
-.map-grid .leaflet-tile {
+/* The grid stays still: moving it with the map halves the frame rate where there is no GPU. */
+.map.map-grid {
   background-image:
     linear-gradient(#ffffff08 1px, transparent 1px),
     linear-gradient(90deg, #ffffff08 1px, transparent 1px);
-  background-size: 64px 64px;
+  background-size: 80px 80px;
 }
 /* Turns an ordinary light map into a dim one on which the course and the dots stand out. */
 .map-tiles {
