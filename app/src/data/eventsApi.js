@@ -22,9 +22,8 @@ export const {
     createEvent: build.mutation(changes('createEvent', ['event'])),
     updateEvent: build.mutation(changes('updateEvent', ['event'])),
     armEvent: build.mutation(changes('armEvent', ['event'])),
-    // Nothing of a deleted event can be read again, and the list reloads as it comes into view.
-    deleteEvent: build.mutation(changes('deleteEvent')),
+    deleteEvent: build.mutation(changes('deleteEvent', ['event'])),
     addEventAdmin: build.mutation(changes('addEventAdmin', ['admins'])),
-    removeEventAdmin: build.mutation(changes('removeEventAdmin', ['admins'])),
+    removeEventAdmin: build.mutation(changes('removeEventAdmin', ['admins', 'event'])),
   }),
 });

@@ -7,7 +7,7 @@ import { Sheet } from '../../components/Sheet.jsx';
 import { Tappable } from '../../components/Tappable.jsx';
 import { Text } from '../../components/Text.jsx';
 import { t } from '../../i18n/index.js';
-import { sizes, space } from '../../theme/index.js';
+import { sizes } from '../../theme/index.js';
 import { isAndroid } from './platform.js';
 
 const VALUE_FORMATS = { date: 'yyyy-MM-dd', time: 'HH:mm' };
@@ -76,7 +76,6 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     minHeight: sizes.touch,
     justifyContent: 'center',
-    paddingHorizontal: space.lg,
   },
   picker: { alignSelf: 'center' },
 });

@@ -7,12 +7,14 @@ import { Steps } from './EventSetup/Steps.jsx';
 
 export function EventSetupScreen() {
   const eventId = useEventId();
-  const queries = [useEventQuery(eventId), useLayoutQuery(eventId)];
+  const eventQuery = useEventQuery(eventId);
+  const layoutQuery = useLayoutQuery(eventId);
+  const isGone = eventQuery.error?.status === 404;
 
   return (
     <Screen isFixed maxWidth={1600} style={styles.screen}>
-      <Loaded queries={queries}>
-        {(event, layout) => <Steps event={event} layout={layout} />}
+      <Loaded queries={[eventQuery, layoutQuery]}>
+        {(event, layout) => <Steps event={event} layout={layout} isGone={isGone} />}
       </Loaded>
     </Screen>
   );

@@ -11,7 +11,7 @@ const UNDER_THE_PANEL = { bottom: corners.sheet };
  * A step with a map, beside its panel at HQ and above it on a phone. Only the panel scrolls.
  * `map` holds CourseMap's props. A new `panelKey` starts the panel from its top.
  */
-export function MapPage({ map, underMap, panelKey, footer, children }) {
+export function MapPage({ map, overMap, underMap, panelKey, footer, children }) {
   const isWide = useIsWide();
 
   return (
@@ -20,6 +20,7 @@ export function MapPage({ map, underMap, panelKey, footer, children }) {
         <View style={[styles.map, isWide && styles.wideMap]}>
           <CourseMap showsAidRadius padding={isWide ? undefined : UNDER_THE_PANEL} {...map} />
           {underMap}
+          <View style={styles.overMap}>{overMap}</View>
           {!isWide && <BackButton kind="strong" style={styles.back} />}
         </View>
       </Tone>
@@ -47,6 +48,7 @@ const styles = StyleSheet.create({
   },
   map: { flex: 9, overflow: 'hidden', backgroundColor: colors.panel },
   wideMap: { marginRight: space.xs, borderRadius: corners.map },
+  overMap: { position: 'absolute', top: space.md, right: space.md, maxWidth: '75%' },
   back: { position: 'absolute', top: space.md, left: space.md },
   // The map has no height of its own, so it is the one that gives way to the keyboard.
   panel: {

@@ -42,10 +42,10 @@ const styles = StyleSheet.create({
   page: {
     rowGap: space.section,
     columnGap: space.page,
-    paddingTop: space.sm,
+    paddingTop: space.xs,
     paddingBottom: space.xxl,
   },
-  sideBySide: { flexDirection: 'row' },
+  sideBySide: { flexGrow: 1, flexDirection: 'row' },
   column: { gap: space.lg },
   aside: { width: '31%' },
   footer: { paddingVertical: space.md, borderTopWidth: 1, borderTopColor: colors.rule },

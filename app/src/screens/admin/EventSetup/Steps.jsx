@@ -10,7 +10,7 @@ import { PlacesStep } from './Places/PlacesStep.jsx';
 import { RespondersStep } from './Responders/RespondersStep.jsx';
 import { SmsStep } from './Sms/SmsStep.jsx';
 import { StepTabs } from './StepTabs.jsx';
-import { LEAVE_UNASKED, UnsavedContext } from './unsaved.js';
+import { UnsavedContext } from './unsaved.js';
 import { useQuestion } from './useQuestion.jsx';
 import { useStep } from './useStep.js';
 
@@ -24,21 +24,19 @@ const PAGES = {
 };
 
 /** Shows the open step. One with unsaved changes waits out of sight, and leaving the event asks. */
-export function Steps({ event, layout }) {
+export function Steps({ event, layout, isGone }) {
   const navigation = useNavigation();
   const isWide = useIsWide();
   const { step } = useStep();
   const { ask, question } = useQuestion();
   const [unsavedSteps, setUnsavedSteps] = useState([]);
 
-  usePreventRemove(unsavedSteps.length > 0, async ({ data }) => {
-    const isAgreed =
-      data.action.type === LEAVE_UNASKED.type ||
-      (await ask({
-        title: t('common.discard.title'),
-        text: t('setup.unsavedIn', { step: t(`setup.steps.${unsavedSteps[0]}`) }),
-        confirmLabel: t('common.discard.confirm'),
-      }));
+  usePreventRemove(!isGone && unsavedSteps.length > 0, async ({ data }) => {
+    const isAgreed = await ask({
+      title: t('common.discard.title'),
+      text: t('setup.unsavedIn', { step: t(`setup.steps.${unsavedSteps[0]}`) }),
+      confirmLabel: t('common.discard.confirm'),
+    });
     if (isAgreed) navigation.dispatch(data.action);
   });
 
@@ -49,7 +47,7 @@ export function Steps({ event, layout }) {
         .filter(([name]) => name === step || unsavedSteps.includes(name))
         .map(([name, Page]) => (
           <View key={name} style={name === step ? styles.shown : styles.hidden}>
-            <Page event={event} layout={layout} unsavedSteps={unsavedSteps} />
+            <Page event={event} layout={layout} isGone={isGone} unsavedSteps={unsavedSteps} />
           </View>
         ))}
       {question}

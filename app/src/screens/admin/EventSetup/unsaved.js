@@ -1,8 +1,4 @@
-import { StackActions } from '@react-navigation/native';
 import { createContext, useContext, useEffect } from 'react';
-
-/** Leaves an event that is gone, or no longer theirs, where changes could not be saved anyway. */
-export const LEAVE_UNASKED = StackActions.popToTop();
 
 export const UnsavedContext = createContext(null);
 

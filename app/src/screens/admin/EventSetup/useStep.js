@@ -23,8 +23,8 @@ export function useStep() {
   return {
     step,
     /** The roster is a step of the checklist, and a section of its own. */
-    openStep(next) {
-      if (next === 'roster') navigation.navigate('Roster');
+    openStep(next, rosterParams) {
+      if (next === 'roster') navigation.navigate('Roster', rosterParams);
       else if (next !== step) navigation.dispatch(visit(route, { step: next }));
     },
     closeStep() {

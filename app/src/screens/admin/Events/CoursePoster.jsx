@@ -5,11 +5,11 @@ import { colors, corners, space } from '../../../theme/index.js';
 import { CourseDrawing } from './CourseDrawing.jsx';
 
 /** A dark card that invites a first step, beside a drawing of a course. */
-export function CoursePoster({ children }) {
+export function CoursePoster({ style, children }) {
   const isWide = useIsWide();
   return (
     <Tone name="dark">
-      <View style={[styles.poster, isWide && styles.widePoster]}>
+      <View style={[styles.poster, isWide && styles.widePoster, style]}>
         <CourseDrawing style={isWide ? styles.wideDrawing : styles.drawing} />
         <View style={[styles.words, isWide && styles.wideWords]}>{children}</View>
       </View>
@@ -33,5 +33,5 @@ const styles = StyleSheet.create({
   drawing: { height: 110 },
   wideDrawing: { flex: 1, height: 280 },
   words: { gap: space.lg },
-  wideWords: { flex: 1 },
+  wideWords: { flex: 1, maxWidth: 400 },
 });

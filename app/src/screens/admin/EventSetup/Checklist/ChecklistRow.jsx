@@ -35,13 +35,13 @@ function stateOf({ isUnsaved, isDone, isRequired }) {
   return isRequired ? 'needed' : 'advised';
 }
 
-export function ChecklistRow({ step, detail, ...progress }) {
+export function ChecklistRow({ step, params, detail, warning, ...progress }) {
   const { openStep } = useStep();
   const state = stateOf(progress);
   const { fill, ink, textColor, icon: Icon = ICONS[step] } = LOOKS[state];
 
   return (
-    <Tappable onPress={() => openStep(step)} style={styles.row}>
+    <Tappable onPress={() => openStep(step, params)} style={styles.row}>
       <View style={[styles.badge, { backgroundColor: fill }]}>
         <Icon size={sizes.icon} color={ink} />
       </View>
@@ -57,6 +57,11 @@ export function ChecklistRow({ step, detail, ...progress }) {
         <Text variant="small" color="muted">
           {detail}
         </Text>
+        {Boolean(warning) && (
+          <Text variant="smallStrong" color="warning">
+            {warning}
+          </Text>
+        )}
       </View>
       <ChevronRight size={sizes.icon} color={colors.slate} />
     </Tappable>

@@ -42,10 +42,11 @@ function rosterRow({ roster: { isDone, isRequired, count }, field_size: fieldSiz
   const detail = joinFacts(
     t('events.participants', { count, total: formatCount(count) }),
     !fieldSize.isDone && t('setup.checklist.smallField', { usual: MIN_PARTICIPANTS }),
-    counted('minors', guardians.count),
   );
   return {
     step: 'roster',
+    warning: counted('minors', guardians.count),
+    params: guardians.isDone ? undefined : { show: 'lacking_consent' },
     isDone,
     isRequired,
     detail: isDone ? detail : t('setup.checklist.lacks.roster'),
@@ -59,7 +60,7 @@ function respondersRow({ responders: { isDone, isRequired, count } }) {
 
 const smsRow = () => ({ step: 'sms', detail: t('setup.checklist.sms') });
 
-/** The server's checklist as one row for each step: `{ step, detail, isDone, isRequired }`. */
+/** The server's checklist as one row for each step, with what ChecklistRow shows. */
 export function checklistRows(checklist, event, layout) {
   const items = Object.fromEntries(checklist.map(entry => [entry.item, entry]));
   return [detailsRow, courseRow, placesRow, rosterRow, respondersRow, smsRow].map(rowOf =>

@@ -28,7 +28,7 @@ export function CourseStep({ event, layout }) {
   if (!course) {
     return (
       <StepPage title={t('setup.steps.course')}>
-        <CoursePoster>
+        <CoursePoster style={isWide && styles.widePoster}>
           <Heading title={t('setup.course.emptyTitle')} variant={isWide ? 'display' : 'title'} />
           {problem ? (
             <Notice text={problem} />
@@ -83,5 +83,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: space.sm,
   },
+  widePoster: { flexGrow: 1 },
   wideProfile: { margin: space.lg },
 });

@@ -29,7 +29,12 @@ export function WaypointSheet({ event, waypoints, ruler, onClose }) {
   const found = ordered.filter(({ name }) =>
     name.toLowerCase().includes(search.trim().toLowerCase()),
   );
+  const shown = found.slice(0, MOST_SHOWN);
   const chosen = ordered.filter(({ index }) => ticks[index]);
+
+  function tick(some, isTicked) {
+    setTicks({ ...ticks, ...Object.fromEntries(some.map(({ index }) => [index, isTicked])) });
+  }
 
   async function addChosen() {
     if (!(await askIfLive(event, liveQuestion('aid')))) return;
@@ -66,12 +71,19 @@ export function WaypointSheet({ event, waypoints, ruler, onClose }) {
         <SearchField label={t('common.search')} value={search} onChange={setSearch} />
       )}
       <View>
-        {found.slice(0, MOST_SHOWN).map(({ index, name, spot }) => (
+        {search.trim() !== '' && shown.length > 1 && (
+          <Checkbox
+            label={t('setup.course.waypoints.all', { count: shown.length })}
+            value={shown.every(({ index }) => ticks[index])}
+            onChange={isTicked => tick(shown, isTicked)}
+          />
+        )}
+        {shown.map(({ index, name, spot }) => (
           <Checkbox
             key={index}
             label={joinFacts(name, formatSpot(spot))}
             value={Boolean(ticks[index])}
-            onChange={isTicked => setTicks({ ...ticks, [index]: isTicked })}
+            onChange={isTicked => tick([{ index }], isTicked)}
           />
         ))}
       </View>

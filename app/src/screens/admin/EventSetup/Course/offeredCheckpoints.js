@@ -28,10 +28,6 @@ export function offeredEnds(eventId, { course, checkpoints }, ruler) {
 export function offeredWaypoints({ course, checkpoints }) {
   const stations = checkpoints.filter(({ kind }) => kind === 'aid');
   return course.waypoints
-    .map((waypoint, index) => ({
-      ...waypoint,
-      index,
-      name: waypoint.name || t('setup.course.waypoints.unnamed', { number: index + 1 }),
-    }))
+    .map((waypoint, index) => ({ ...waypoint, index }))
     .filter(waypoint => stations.every(station => distanceM(station, waypoint) > SAME_PLACE_M));
 }

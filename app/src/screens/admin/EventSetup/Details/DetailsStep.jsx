@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useEffect, useMemo, useState } from 'react';
 import { useCheckedForm } from '../../../../components/form/useCheckedForm.js';
 import { Notice } from '../../../../components/Notice.jsx';
@@ -8,12 +7,11 @@ import { t } from '../../../../i18n/index.js';
 import { changesOf, detailsSchema, detailsValues } from '../../Events/eventForm.js';
 import { SaveBar } from '../SaveBar.jsx';
 import { StepPage } from '../StepPage.jsx';
-import { LEAVE_UNASKED, useMarkUnsaved } from '../unsaved.js';
+import { useMarkUnsaved } from '../unsaved.js';
 import { useQuestion } from '../useQuestion.jsx';
-import { Administrators } from './Administrators.jsx';
 import { consequencesOf } from './consequences.js';
-import { DeleteEvent } from './DeleteEvent.jsx';
 import { DetailsFields } from './DetailsFields.jsx';
+import { Ownership } from './Ownership.jsx';
 
 const questionAbout = (event, consequences) => ({
   label: t(`setup.eventIs.${event.status}`),
@@ -24,8 +22,7 @@ const questionAbout = (event, consequences) => ({
   )),
 });
 
-export function DetailsStep({ event }) {
-  const navigation = useNavigation();
+export function DetailsStep({ event, isGone }) {
   const { clock } = useRuntime();
   const [updateEvent] = useUpdateEventMutation();
   const [hasSaved, setHasSaved] = useState(false);
@@ -50,17 +47,10 @@ export function DetailsStep({ event }) {
     setHasSaved(true);
   }
 
-  const leave = () => navigation.dispatch(LEAVE_UNASKED);
-  const aside = (
-    <>
-      <Administrators event={event} onLeft={leave} />
-      <DeleteEvent event={event} onDeleted={leave} />
-    </>
-  );
   return (
     <StepPage
       title={t('setup.steps.details')}
-      aside={aside}
+      aside={<Ownership event={event} isGone={isGone} />}
       footer={(form.hasChanges || hasSaved) && <SaveBar form={form} />}
     >
       <DetailsFields form={form} />

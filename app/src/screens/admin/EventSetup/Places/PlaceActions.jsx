@@ -4,21 +4,18 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../../components/Button.jsx';
 import { Confirm } from '../../../../components/Confirm.jsx';
 import { Notice } from '../../../../components/Notice.jsx';
-import { useIsWide } from '../../../../components/useIsWide.js';
 import { t } from '../../../../i18n/index.js';
 import { space } from '../../../../theme/index.js';
+import { problemOf } from '../../Events/problemOf.js';
 import { purposeOf } from './placeKinds.js';
 
-export function PlaceActions({ event, editor: { form, place, problem, close, remove } }) {
-  const isWide = useIsWide();
+export function PlaceActions({ event, editor: { form, place, close, remove } }) {
   const [isRemoving, setIsRemoving] = useState(false);
-  const { defaultValues: saved, errors } = form.formState;
-  // A phone's panel is short, so the field at fault is often out of sight.
-  const hiddenError = !isWide && Object.values(errors)[0]?.message;
+  const saved = form.formState.defaultValues;
 
   return (
     <>
-      <Notice text={problem ?? hiddenError} />
+      <Notice text={problemOf(form)} />
       <View style={styles.buttons}>
         {place.id && (
           <Button

@@ -5,6 +5,7 @@ import { createRuler } from '../courseRuler.js';
 import { MapPage } from '../MapPage.jsx';
 import { NextButton } from '../NextButton.jsx';
 import { useMarkUnsaved } from '../unsaved.js';
+import { MapPrompt } from './MapPrompt.jsx';
 import { PlaceActions } from './PlaceActions.jsx';
 import { PlaceFields } from './PlaceFields.jsx';
 import { placesOf } from './placeForm.js';
@@ -36,7 +37,12 @@ export function PlacesStep({ event, layout }) {
       onDraftChange: draft => editor.change(fromDraft(draft)),
     };
     return (
-      <MapPage map={map} panelKey="editor" footer={<PlaceActions event={event} editor={editor} />}>
+      <MapPage
+        map={map}
+        overMap={<MapPrompt editor={editor} ruler={ruler} />}
+        panelKey="editor"
+        footer={<PlaceActions event={event} editor={editor} />}
+      >
         <PlaceFields editor={editor} ruler={ruler} />
         {editor.question}
       </MapPage>

@@ -1,6 +1,4 @@
-import Magnet from 'lucide-react-native/icons/magnet';
 import { useState } from 'react';
-import { Button } from '../../../../components/Button.jsx';
 import { FieldFrame } from '../../../../components/form/FieldFrame.jsx';
 import { TextField } from '../../../../components/form/TextField.jsx';
 import { formatCoordinates, formatKm } from '../../../../i18n/format.js';
@@ -23,7 +21,7 @@ export function PositionField({ ruler, value: position, error, onChange, ...inpu
   const isAsTyped =
     typed && typed.position?.lat === position?.lat && typed.position?.lon === position?.lon;
   const isUnreadable = isAsTyped && typed.text !== '' && !position;
-  const measured = spot?.isOnCourse ? formatKm(spot.passesM[0]) : '';
+  const measured = spot ? formatKm(spot.passesM[0]) : '';
 
   function handleTyping(text) {
     const km = text.trim() === '' ? NaN : readNumber(text);
@@ -34,24 +32,15 @@ export function PositionField({ ruler, value: position, error, onChange, ...inpu
   }
 
   return (
-    <>
-      <TextField
-        {...input}
-        label={t('setup.places.kilometre')}
-        hint={isOffCourse ? formatSpot(spot) : t('setup.places.kilometreHint')}
-        error={isUnreadable ? t('setup.places.kilometreError', { length }) : error}
-        inputMode="decimal"
-        selectTextOnFocus
-        value={isAsTyped ? typed.text : measured}
-        onChange={handleTyping}
-      />
-      {isOffCourse && spot.passesM.length > 0 && (
-        <Button
-          icon={Magnet}
-          label={t('setup.places.snap')}
-          onPress={() => onChange(ruler.positionAt(spot.passesM[0]))}
-        />
-      )}
-    </>
+    <TextField
+      {...input}
+      label={t('setup.places.kilometre')}
+      hint={isOffCourse ? formatSpot(spot) : t('setup.places.kilometreHint')}
+      error={isUnreadable ? t('setup.places.kilometreError', { length }) : error}
+      inputMode="decimal"
+      selectTextOnFocus
+      value={isAsTyped ? typed.text : measured}
+      onChange={handleTyping}
+    />
   );
 }

@@ -7,8 +7,7 @@ import { liveQuestion, PLACE_TYPES, typeOf } from './placeKinds.js';
 
 /** The one place being added or changed, which the map and the panel share. `place` is null when idle. */
 export function usePlaceEditor(event, places) {
-  const [changePlace, saving] = useChangePlaceMutation();
-  const [removePlace] = useChangePlaceMutation();
+  const [changePlace] = useChangePlaceMutation();
   const { askIfLive, question } = useQuestion();
   const [isOpen, setIsOpen] = useState(false);
   const form = useCheckedForm({ schema: placeSchema, defaultValues: BLANK_PLACE, onSubmit: save });
@@ -31,7 +30,6 @@ export function usePlaceEditor(event, places) {
   }
 
   function open(values, changes = {}) {
-    saving.reset();
     form.reset(values);
     change(changes);
     setIsOpen(true);
@@ -40,8 +38,6 @@ export function usePlaceEditor(event, places) {
   return {
     form,
     place: isOpen ? place : null,
-    // The form outlives each place, and so would its last failure.
-    problem: saving.isError ? form.problem : null,
     question,
     open,
     change,
@@ -64,7 +60,7 @@ export function usePlaceEditor(event, places) {
     },
 
     async remove() {
-      await removePlace({ name: routes.remove, args: { id: place.id } }).unwrap();
+      await changePlace({ name: routes.remove, args: { id: place.id } }).unwrap();
       close();
     },
   };
