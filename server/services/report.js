@@ -18,6 +18,8 @@ function findArrival(steps) {
 function withHistory(alert, steps) {
   const dispatches = steps.filter(({ type }) => type === 'dispatched');
   const arrival = findArrival(steps);
+  const firstKind = steps.find(({ type }) => type === 'opened').detail;
+  const raise = steps.find(({ type, detail }) => type === 'raised' && detail === alert.kind);
   const secondsTo = step => (step ? Math.round((step.at - alert.openedAt) / SECOND_MS) : null);
   return {
     ...alert,
@@ -25,6 +27,7 @@ function withHistory(alert, steps) {
     arrivedAt: arrival?.at ?? null,
     toDispatchSec: secondsTo(dispatches[0]),
     toArrivalSec: secondsTo(arrival),
+    worsening: firstKind === alert.kind ? null : { firstKind, afterSec: secondsTo(raise) },
     responders: uniq(dispatches.map(step => step.assigneeName)),
     notes: uniq([...steps, alert].map(({ note }) => note).filter(Boolean)),
   };

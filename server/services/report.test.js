@@ -83,6 +83,18 @@ describe('an alert in the report', () => {
     });
   });
 
+  it('tells when it began as something less serious', async () => {
+    const { event, rider } = await riderScene(server);
+    await event.call('raiseAlert', { id: rider.id, kind: 'stopped' });
+    await server.pass(90 * SECOND_MS);
+    await rider.call('requestHelp');
+
+    expect(await onlyAlertOf(event)).toMatchObject({
+      what: 'Help request',
+      note: 'Opened as "Stopped", raised after 1 min 30 s',
+    });
+  });
+
   it('says so when a lost signal came back by itself', async () => {
     const { event, rider } = await riderScene(server);
     await rider.rideTo(1000);

@@ -1,4 +1,5 @@
 // `alert` is as services/report.js gives it.
+import { AID_RADIUS_M } from '@lanterne/shared/constants';
 import { Duration } from 'luxon';
 
 export const KIND_WORDS = {
@@ -22,10 +23,15 @@ export const OUTCOME_WORDS = {
 
 export const joinFacts = facts => facts.filter(Boolean).join(' · ');
 
-const placeWords = ({ courseM, dangerZone, placeName }) =>
+const kilometres = metres => (metres / 1000).toFixed(1);
+
+const nearbyWords = (name, metres) =>
+  metres <= AID_RADIUS_M ? name : `${kilometres(metres)} km from ${name}`;
+
+const placeWords = ({ courseM, dangerZone, placeName, placeDistanceM }) =>
   joinFacts([
-    courseM !== null && `km ${(courseM / 1000).toFixed(1)}`,
-    dangerZone?.label ?? (placeName && `nearest ${placeName}`),
+    courseM !== null && `km ${kilometres(courseM)}`,
+    dangerZone?.label ?? (placeName && nearbyWords(placeName, placeDistanceM)),
   ]);
 
 /** "45 s", "2 min 5 s" or "1 h 4 min". */
@@ -39,10 +45,14 @@ export function waitWords(totalSeconds) {
   return minutes > 0 ? `${minutes} min ${seconds} s` : `${seconds} s`;
 }
 
+/** Without this, a lost signal that became a call for help would read as a call left waiting. */
+const worseningWords = ({ firstKind, afterSec }) =>
+  `Opened as "${KIND_WORDS[firstKind]}", raised after ${waitWords(afterSec)}`;
+
 export const wordsOf = alert => ({
   what: KIND_WORDS[alert.kind],
   place: placeWords(alert),
   responder: alert.responders.join(', '),
   outcome: OUTCOME_WORDS[alert.outcome ?? alert.status],
-  note: joinFacts(alert.notes),
+  note: joinFacts([alert.worsening && worseningWords(alert.worsening), ...alert.notes]),
 });
