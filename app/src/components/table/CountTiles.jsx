@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { formatCount } from '../../i18n/format.js';
 import { t } from '../../i18n/index.js';
@@ -6,13 +7,13 @@ import { Tappable } from '../Tappable.jsx';
 import { Text } from '../Text.jsx';
 import { useIsWide } from '../useIsWide.js';
 
-function Tile({ label, count, dot, isChosen, onPress }) {
+function Tile({ label, count, dot, isChosen, ...handlers }) {
   return (
     <Tappable
       role="radio"
       aria-label={`${label}: ${formatCount(count)}`}
       aria-checked={isChosen}
-      onPress={onPress}
+      {...handlers}
       style={[styles.tile, isChosen && styles.chosen]}
     >
       <View style={styles.label}>
@@ -35,6 +36,9 @@ function Tile({ label, count, dot, isChosen, onPress }) {
 export function CountTiles({ total, tiles, value, onChange }) {
   const isWide = useIsWide();
   const everyone = { value: null, label: t('roster.filters.everyone'), count: total };
+  const strip = useRef(null);
+  const bringIntoSight = ({ nativeEvent }) =>
+    strip.current?.scrollTo({ x: Math.max(0, nativeEvent.layout.x - space.page), animated: false });
 
   return (
     <ScrollView
@@ -51,6 +55,7 @@ export function CountTiles({ total, tiles, value, onChange }) {
           key={tile.label}
           {...tile}
           isChosen={tile.value === value}
+          onLayout={event => tile.value === value && bringIntoSight(event)}
           onPress={() => onChange(tile.value)}
         />
       ))}

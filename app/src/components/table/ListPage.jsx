@@ -27,7 +27,7 @@ export function ListPage({ rows, drawRow, empty, aside, footer, children, ...tab
         {children}
         <View style={styles.beside}>
           {rows.length > 0 ? (
-            <Table {...table} rows={sortRows(rows, table.columns, table.sort)} />
+            <Table {...table} rows={sortRows(rows, table.columns, table.filters.sort)} />
           ) : (
             empty
           )}

@@ -8,7 +8,7 @@ import { GroupFilter } from '../form/GroupFilter.jsx';
 import { SearchField } from '../form/SearchField.jsx';
 import { useIsWide } from '../useIsWide.js';
 
-/** Search and group, for `filters` from usePeopleFilters. Children are tools for those listed. */
+/** Search and group, for `filters` from useListFilters. Children are tools for those listed. */
 export function PeopleFilters({ participants, filters, children }) {
   const isWide = useIsWide();
   return (

@@ -1,8 +1,9 @@
+import { useState } from 'react';
 import { FlatList, Pressable, StyleSheet, View } from 'react-native';
 import { colors, corners, space, tones } from '../../theme/index.js';
 import { cellStyleOf, TableHead } from './TableHead.jsx';
 
-const ROW_HEIGHT = 52;
+const ROW_HEIGHT = 56;
 const ROW_PITCH = ROW_HEIGHT + space.xs;
 
 const layoutOfRow = (_rows, index) => ({ length: ROW_PITCH, offset: ROW_PITCH * index, index });
@@ -12,7 +13,10 @@ const layoutOfRow = (_rows, index) => ({ length: ROW_PITCH, offset: ROW_PITCH * 
  * `width` or a `flex`, and a `sortBy(row)` if it can be sorted. A cell has room for two lines,
  * unless `hasTallRows`. `onOpen` serves the mouse, so give the keyboard a button in some cell.
  */
-export function Table({ label, columns, rows, barOf, hasTallRows, sort, onSort, onOpen }) {
+export function Table({ label, columns, rows, barOf, hasTallRows, filters, onOpen }) {
+  // A scroll bar takes some of the rows' width, and the titles must stay over their columns.
+  const [width, setWidth] = useState();
+
   const drawRow = ({ item: row, index }) => (
     <Pressable
       role="row"
@@ -37,14 +41,21 @@ export function Table({ label, columns, rows, barOf, hasTallRows, sort, onSort, 
 
   return (
     <View role="table" aria-label={label} aria-rowcount={rows.length + 1} style={styles.table}>
-      <TableHead columns={columns} sort={sort} onSort={onSort} style={styles.head} />
+      <TableHead
+        columns={columns}
+        sort={filters.sort}
+        onSort={filters.setSort}
+        style={[styles.head, { width }]}
+      />
       <FlatList
+        key={filters.key}
         role="rowgroup"
         data={rows}
         renderItem={drawRow}
         getItemLayout={hasTallRows ? undefined : layoutOfRow}
         initialNumToRender={14}
         windowSize={3}
+        onContentSizeChange={contentWidth => setWidth(contentWidth)}
       />
     </View>
   );

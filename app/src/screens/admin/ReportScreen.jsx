@@ -1,6 +1,6 @@
 import { Loaded } from '../../components/Loaded.jsx';
 import { ListScreen } from '../../components/table/ListPage.jsx';
-import { useEventQuery } from '../../data/eventQueries.js';
+import { useAlertsQuery, useEventQuery } from '../../data/eventQueries.js';
 import { useReportQuery } from '../../data/reportApi.js';
 import { useEventId } from '../../navigation/eventId.js';
 import { Report } from './Report/Report.jsx';
@@ -13,9 +13,14 @@ export function ReportScreen() {
 
   return (
     <ListScreen>
-      <Loaded queries={[useEventQuery(id), reportQuery]}>
-        {(event, report) => (
-          <Report event={event} report={report} isStale={Boolean(reportQuery.error)} />
+      <Loaded queries={[useEventQuery(id), useAlertsQuery(id), reportQuery]}>
+        {(event, alerts, report) => (
+          <Report
+            event={event}
+            alerts={alerts}
+            report={report}
+            isStale={Boolean(reportQuery.error)}
+          />
         )}
       </Loaded>
     </ListScreen>

@@ -1,44 +1,31 @@
-import { useNavigation } from '@react-navigation/native';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { EmptyState } from '../../../components/EmptyState.jsx';
 import { Heading } from '../../../components/Heading.jsx';
 import { alertLooks } from '../../../components/looks.js';
 import { Notice } from '../../../components/Notice.jsx';
-import { Row } from '../../../components/Row.jsx';
 import { ServerFileButton } from '../../../components/ServerFileButton.jsx';
 import { ListPage } from '../../../components/table/ListPage.jsx';
-import { usePeopleFilters } from '../../../components/table/usePeopleFilters.js';
+import { useListFilters } from '../../../components/table/useListFilters.js';
 import { Text } from '../../../components/Text.jsx';
 import { useIsWide } from '../../../components/useIsWide.js';
-import { formatPerson, joinFacts } from '../../../i18n/format.js';
 import { t } from '../../../i18n/index.js';
+import { useOpen } from '../EventWatch/useOpen.js';
 import { reportColumns } from './reportColumns.jsx';
+import { ReportRow } from './ReportRow.jsx';
 import { Summary } from './Summary.jsx';
 
 const barOf = ({ kind }) => alertLooks[kind].color;
 
-const storyOf = alert =>
-  [
-    joinFacts(alert.what, t('report.opened', { day: alert.day, time: alert.time })),
-    alert.place,
-    alert.toDispatch &&
-      t('report.sent', { responder: alert.responder, wait: alert.toDispatch.words }),
-    alert.toArrival && t('report.arrived', { wait: alert.toArrival.words }),
-    joinFacts(alert.outcome, alert.note),
-  ]
-    .filter(Boolean)
-    .join('\n');
-
-export function Report({ event, report, isStale }) {
-  const navigation = useNavigation();
+export function Report({ event, alerts, report, isStale }) {
+  const monitor = useOpen();
   const isWide = useIsWide();
-  const { sort, setSort } = usePeopleFilters([]);
+  const filters = useListFilters([]);
   const file = {
     id: event.id,
     name: t('report.fileName', { event: event.name }),
     isIconOnly: !isWide,
   };
-  const open = ({ id }) => navigation.navigate('Monitor', { alertId: id });
+  const open = row => monitor.alert(alerts.find(({ id }) => id === row.id) ?? row);
   const when = event.status === 'ended' ? 'ended' : 'running';
 
   return (
@@ -48,14 +35,7 @@ export function Report({ event, report, isStale }) {
       rows={report.alerts}
       columns={reportColumns(report.alerts, open)}
       barOf={barOf}
-      drawRow={alert => (
-        <Row
-          bar={barOf(alert)}
-          title={formatPerson(alert)}
-          detail={storyOf(alert)}
-          onPress={() => open(alert)}
-        />
-      )}
+      drawRow={alert => <ReportRow alert={alert} bar={barOf(alert)} onPress={() => open(alert)} />}
       empty={
         <EmptyState
           icon={ShieldCheck}
@@ -63,8 +43,7 @@ export function Report({ event, report, isStale }) {
           text={t(`report.empty.${when}.text`)}
         />
       }
-      sort={sort}
-      onSort={setSort}
+      filters={filters}
       onOpen={open}
     >
       <Heading label={isWide && event.name} title={t('common.sections.Report')}>

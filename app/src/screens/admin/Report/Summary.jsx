@@ -15,18 +15,18 @@ export function Summary({ report: { figures, tallies } }) {
             <Figure
               key={figure.label}
               {...figure}
-              variant={isWide ? 'figure' : 'heading'}
+              variant={isWide ? 'title' : 'heading'}
               style={isWide ? styles.spread : styles.half}
             />
           ))}
         </View>
         <View style={styles.tallies}>
           {tallies.map(({ label, value }) => (
-            <View key={label} style={isWide && styles.tally}>
-              <Text variant="small" color="muted" style={styles.tallyLabel}>
+            <View key={label} style={[styles.shrink, isWide && styles.tally]}>
+              <Text variant="small" color="muted">
                 {label}
               </Text>
-              <Text variant="small" style={styles.tallyValue}>
+              <Text variant="small" style={styles.shrink}>
                 {value}
               </Text>
             </View>
@@ -48,8 +48,15 @@ const styles = StyleSheet.create({
   figures: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.sm },
   spread: { flexGrow: 1 },
   half: { width: '50%' },
-  tallies: { gap: space.xs, paddingTop: space.md, borderTopWidth: 1, borderColor: tones.dark.rule },
-  tally: { flexDirection: 'row' },
-  tallyLabel: { minWidth: 88 },
-  tallyValue: { flexShrink: 1 },
+  tallies: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: space.section,
+    rowGap: space.xs,
+    paddingTop: space.md,
+    borderTopWidth: 1,
+    borderColor: tones.dark.rule,
+  },
+  tally: { flexDirection: 'row', gap: space.sm },
+  shrink: { flexShrink: 1 },
 });

@@ -47,8 +47,7 @@ export function Board({
           drawRow({ person, status: statusOf(person), onPress: () => onOpen(person) })
         }
         empty={<NobodyMatches filters={filters} />}
-        sort={filters.sort}
-        onSort={filters.setSort}
+        filters={filters}
         onOpen={onOpen}
       >
         {children}

@@ -4,7 +4,7 @@ import { t } from '../../../i18n/index.js';
 import { Board } from './Board.jsx';
 import { BoardRow } from './BoardRow.jsx';
 import { START_BOARD } from './categories.js';
-import { batteryColumn, lastFixColumn } from './columns.jsx';
+import { lastFixColumn } from './columns.jsx';
 import { GroupCover } from './GroupCover.jsx';
 import { useBoard } from './useBoard.js';
 import { Verdict } from './Verdict.jsx';
@@ -27,7 +27,7 @@ export function StartBoard({ records, now, children }) {
     <Board
       label={t('rollCall.startBoard')}
       board={board}
-      columns={[lastFixColumn(now), batteryColumn]}
+      columns={[lastFixColumn(now)]}
       aside={<GroupCover records={records} now={now} filters={board.filters} />}
       drawRow={row => <BoardRow {...row} facts={factsOf(row.person)} />}
       drawSheet={sheet => <WhereaboutsSheet {...sheet} layout={records.layout} now={now} />}

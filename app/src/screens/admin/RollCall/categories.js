@@ -29,6 +29,9 @@ export const ROLL_CALL = {
 
 export const UNCOVERED = ['not_signed_in', 'consent_missing', 'silent'];
 
+/** Standings that must not pass for a plain green "On course". */
+export const TROUBLES = ['stopped', 'alerting', 'signal_lost', 'untracked'];
+
 /** The people in each of `categories`, by its name. */
 export function sortInto(categories, people, categoryOf) {
   const sorted = Object.fromEntries(Object.keys(categories).map(name => [name, []]));

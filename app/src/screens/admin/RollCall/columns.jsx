@@ -1,9 +1,10 @@
+import { Pressable } from 'react-native';
 import { Cell } from '../../../components/table/Cell.jsx';
-import { formatAgo, formatBattery, formatCoordinates } from '../../../i18n/format.js';
+import { formatAgo, formatCoordinates } from '../../../i18n/format.js';
 import { t } from '../../../i18n/index.js';
 import { sizes } from '../../../theme/index.js';
 import { QuickCall } from './QuickCall.jsx';
-import { guardianOf, hasLowBattery, whereaboutsOf } from './words.js';
+import { batteryWords, guardianOf, whereaboutsOf } from './words.js';
 
 export const statusColumn = statusOf => ({
   key: 'status',
@@ -33,27 +34,19 @@ export const lastFixColumn = now => ({
   title: t('rollCall.columns.lastFix'),
   width: 108,
   sortBy: ({ lastFixAt }) => lastFixAt && Date.parse(lastFixAt),
-  draw: ({ lastFixAt }) => <Cell text={lastFixAt && formatAgo(lastFixAt, now)} />,
-});
-
-export const batteryColumn = {
-  key: 'battery',
-  title: t('rollCall.columns.battery'),
-  width: 84,
-  sortBy: ({ battery }) => battery,
   draw: person => (
     <Cell
-      text={person.battery !== null && formatBattery(person.battery)}
-      {...(hasLowBattery(person) && { isStrong: true, color: 'warning' })}
+      text={person.lastFixAt && formatAgo(person.lastFixAt, now)}
+      detail={batteryWords(person)}
     />
   ),
-};
+});
 
 export const callColumns = [
   {
     key: 'phone',
     title: t('roster.fields.phone'),
-    flex: 3,
+    flex: 3.7,
     draw(person) {
       const guardian = guardianOf(person);
       return (
@@ -68,6 +61,11 @@ export const callColumns = [
     key: 'call',
     title: t('common.call.label'),
     width: sizes.touch,
-    draw: person => <QuickCall person={person} />,
+    // Presses on the sheet that shows the number would otherwise rise to the row, and open it.
+    draw: person => (
+      <Pressable accessible={false} tabIndex={-1}>
+        <QuickCall person={person} />
+      </Pressable>
+    ),
   },
 ];

@@ -60,7 +60,7 @@ export const accountColumn = ({ isUnaccounted, setNoting }) => ({
     isUnaccounted(person) && (
       <Button
         isIconOnly
-        kind="strong"
+
         icon={UserCheck}
         label={t('rollCall.account.title', { count: 1, name: person.name })}
         onPress={() => setNoting([person])}

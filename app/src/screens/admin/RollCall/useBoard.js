@@ -1,8 +1,9 @@
 import { searchPeople } from '@lanterne/shared/rules';
-import { usePeopleFilters } from '../../../components/table/usePeopleFilters.js';
+import { standingLooks } from '../../../components/looks.js';
+import { useListFilters } from '../../../components/table/useListFilters.js';
 import { t } from '../../../i18n/index.js';
 import { statusFinder } from '../Roster/status.js';
-import { sortInto } from './categories.js';
+import { sortInto, TROUBLES } from './categories.js';
 
 /** The counts and rows of a board that puts everyone in one of its `categories`. */
 export function useBoard({
@@ -12,7 +13,7 @@ export function useBoard({
   categoryOf,
   detailOf,
 }) {
-  const filters = usePeopleFilters(Object.keys(categories));
+  const filters = useListFilters(Object.keys(categories));
   const rosterStatusOf = statusFinder(alerts, now);
   const inGroup = participants.filter(filters.isInGroup);
   const sorted = sortInto(categories, inGroup, person => categoryOf(person, event, now));
@@ -33,8 +34,9 @@ export function useBoard({
   function statusOf(person) {
     const category = categoryOf(person, event, now);
     const { standing } = rosterStatusOf(person);
+    const isInTrouble = category === 'on_course' && TROUBLES.includes(standing);
     return {
-      ...categories[category],
+      ...(isInTrouble ? standingLooks[standing] : categories[category]),
       category,
       standing,
       label: t(`rollCall.categories.${category}`),

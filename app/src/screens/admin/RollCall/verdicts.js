@@ -17,6 +17,8 @@ const sayWhen = (key, moment, event, now) =>
   say(key, { time: formatTime(moment, event), left: formatDuration(Date.parse(moment) - now) });
 
 export function startBoardVerdict({ participants, event }, now) {
+  if (now >= Date.parse(event.endAt)) return { color: 'accent', title: say('trackingOver') };
+
   const sorted = sortInto(START_BOARD, participants, person =>
     startBoardCategoryOf(person, event, now),
   );

@@ -1,5 +1,5 @@
 // What the start board and the roll call say of one person.
-import { LOW_BATTERY_LEVEL, MINUTE_MS, OFF_COURSE_M } from '@lanterne/shared/constants';
+import { MINUTE_MS, OFF_COURSE_M } from '@lanterne/shared/constants';
 import { nearestPlace } from '@lanterne/shared/rules';
 import {
   formatAgo,
@@ -10,11 +10,10 @@ import {
 } from '../../../i18n/format.js';
 import { t } from '../../../i18n/index.js';
 import { lacksGuardianConsent, signInStepOf } from '../Roster/status.js';
+import { TROUBLES } from './categories.js';
 
 export const batteryWords = ({ battery }) =>
   battery !== null && t('rollCall.battery', { level: formatBattery(battery) });
-
-export const hasLowBattery = ({ battery }) => battery !== null && battery < LOW_BATTERY_LEVEL;
 
 export const lastFixWords = ({ lastFixAt }, now) =>
   lastFixAt && t('rollCall.lastFix', { ago: formatAgo(lastFixAt, now) });
@@ -40,8 +39,6 @@ export function startBoardDetailOf(person, { category, now }) {
     person.phoneChangedAt && t('roster.phone.changed'),
   );
 }
-
-const TROUBLES = ['stopped', 'alerting', 'signal_lost', 'untracked'];
 
 export function rollCallDetailOf(person, { category, standing }) {
   const isExpected = category === 'unaccounted' || (category === 'not_started' && person.consentAt);

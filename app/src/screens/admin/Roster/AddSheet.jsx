@@ -32,6 +32,8 @@ export function AddSheet({ event, onAdded, onClose }) {
     },
   });
 
+  const isBetweenPeople = lastAdded !== null && !form.hasChanges;
+
   return (
     <DetailsSheet
       form={form}
@@ -39,12 +41,14 @@ export function AddSheet({ event, onAdded, onClose }) {
       label={t('common.sections.Roster')}
       title={t('roster.add.title')}
       submitLabel={t('roster.add.submit')}
+      notice={
+        isBetweenPeople && (
+          <Notice color="good" text={t('roster.add.added', { person: formatPerson(lastAdded) })} />
+        )
+      }
       onClose={onClose}
     >
       <Checkbox label={t('roster.add.another')} value={hasMoreToAdd} onChange={setHasMoreToAdd} />
-      {lastAdded && !form.hasChanges && (
-        <Notice color="good" text={t('roster.add.added', { person: formatPerson(lastAdded) })} />
-      )}
     </DetailsSheet>
   );
 }

@@ -7,8 +7,8 @@ import { Sheet } from '../../../components/Sheet.jsx';
 import { t } from '../../../i18n/index.js';
 import { space } from '../../../theme/index.js';
 
-/** The form that adds or edits a participant. Children go under its fields. */
-export function DetailsSheet({ form, event, submitLabel, children, ...sheet }) {
+/** The form that adds or edits a participant. `notice` stays in sight, above the button. */
+export function DetailsSheet({ form, event, submitLabel, notice, children, ...sheet }) {
   const age = event.ageOfMajority;
   const hasFieldErrors = Object.keys(form.formState.errors).length > 0;
   const textField = (name, next) => ({
@@ -25,6 +25,7 @@ export function DetailsSheet({ form, event, submitLabel, children, ...sheet }) {
 
   const footer = (
     <>
+      {notice}
       {!hasFieldErrors && <Notice text={form.problem} />}
       <Button
         isLarge

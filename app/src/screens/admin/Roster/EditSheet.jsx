@@ -40,14 +40,15 @@ export function EditSheet({ participant, event, onClose }) {
       label={formatPerson(before)}
       title={t('roster.edit.title')}
       submitLabel={t(stopsTracking ? 'roster.edit.saveAndStop' : 'common.save')}
+      notice={
+        consequence && (
+          <Notice
+            color={stopsTracking ? 'warning' : 'accent'}
+            text={t(`roster.edit.${consequence}`)}
+          />
+        )
+      }
       onClose={onClose}
-    >
-      {consequence && (
-        <Notice
-          color={stopsTracking ? 'warning' : 'accent'}
-          text={t(`roster.edit.${consequence}`)}
-        />
-      )}
-    </DetailsSheet>
+    />
   );
 }

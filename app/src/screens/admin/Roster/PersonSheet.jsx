@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import MapIcon from 'lucide-react-native/icons/map';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button.jsx';
@@ -8,11 +7,12 @@ import { Sheet } from '../../../components/Sheet.jsx';
 import { joinFacts } from '../../../i18n/format.js';
 import { t } from '../../../i18n/index.js';
 import { space } from '../../../theme/index.js';
+import { useOpen } from '../EventWatch/useOpen.js';
 
 /** A sheet about one participant, on the roster or the roll call: who, how they stand, their phone. */
 export function PersonSheet({ participant, status, children, ...sheet }) {
-  const navigation = useNavigation();
-  const { id, bib, name, group, phone, isMinor } = participant;
+  const open = useOpen();
+  const { bib, name, group, phone, isMinor } = participant;
 
   return (
     <Sheet
@@ -27,7 +27,7 @@ export function PersonSheet({ participant, status, children, ...sheet }) {
               isIconOnly
               icon={MapIcon}
               label={t('roster.onMonitor')}
-              onPress={() => navigation.navigate('Monitor', { participantId: id })}
+              onPress={() => open.participant(participant)}
             />
           )}
         </Row>

@@ -3,7 +3,7 @@ import { Row } from '../../../components/Row.jsx';
 import { CountTiles } from '../../../components/table/CountTiles.jsx';
 import { ListPage } from '../../../components/table/ListPage.jsx';
 import { NobodyMatches, PeopleFilters } from '../../../components/table/PeopleFilters.jsx';
-import { usePeopleFilters } from '../../../components/table/usePeopleFilters.js';
+import { useListFilters } from '../../../components/table/useListFilters.js';
 import { formatPerson, joinFacts } from '../../../i18n/format.js';
 import { t } from '../../../i18n/index.js';
 import { stateColors } from '../../../theme/index.js';
@@ -20,7 +20,7 @@ const KINDS = {
 
 /** Children head the list. */
 export function RosterList({ event, participants, statusOf, onOpen, children }) {
-  const filters = usePeopleFilters(Object.keys(KINDS));
+  const filters = useListFilters(Object.keys(KINDS));
   const kind = KINDS[filters.show];
   const inGroup = participants.filter(filters.isInGroup);
   const rows = searchPeople(kind ? inGroup.filter(kind.fits) : inGroup, filters.search);
@@ -53,8 +53,7 @@ export function RosterList({ event, participants, statusOf, onOpen, children }) 
       barOf={person => statusOf(person).color}
       drawRow={drawRow}
       empty={<NobodyMatches filters={filters} />}
-      sort={filters.sort}
-      onSort={filters.setSort}
+      filters={filters}
       onOpen={onOpen}
     >
       {children}

@@ -2,9 +2,9 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 
 /**
  * The filters of a list of people. They live in the screen's address, so they survive a reload and
- * Back. `show` is one of `kinds`, or null for everyone.
+ * Back. `show` is one of `kinds`, or null for everyone. `key` changes whenever any of them does.
  */
-export function usePeopleFilters(kinds) {
+export function useListFilters(kinds) {
   const navigation = useNavigation();
   const { search = '', group = null, show, sort } = useRoute().params ?? {};
   const setter = name => value => navigation.setParams({ [name]: value || undefined });
@@ -14,6 +14,7 @@ export function usePeopleFilters(kinds) {
     group,
     show: kinds.includes(show) ? show : null,
     sort,
+    key: JSON.stringify([search, group, show, sort]),
     setSearch: setter('search'),
     setGroup: setter('group'),
     setShow: setter('show'),
