@@ -8,6 +8,8 @@ const LOWEST_M = -1000;
 const HIGHEST_M = 9000;
 // Garmin's routes keep the road between two route points as rpt elements inside the first.
 const POINTS = ['trkpt', 'rtept', 'rpt'];
+// What a download gives when the site wanted a sign-in. It is seldom well-formed XML.
+const WEB_PAGE = /^\s*<(!doctype )?html/i;
 const OTHER_FORMATS = new Map([
   ['kml', 'a KML file'],
   ['trainingcenterdatabase', 'a TCX file'],
@@ -50,6 +52,7 @@ function readElevation(text) {
 /** A track or route is `{ name, segments }`, and a segment a list of [lat, lon, elevation]. */
 export function readGpx(xml) {
   if (!xml.trimStart().startsWith('<')) throw notGpx();
+  if (WEB_PAGE.test(xml)) throw notGpx('html');
   const gpx = { tracks: [], routes: [], waypoints: [] };
   // The track, route or waypoint being read, and its newest point.
   let item;

@@ -3,30 +3,41 @@ import { plain } from './cells.js';
 import { HEADINGS } from './headings.js';
 
 const LONGEST_HEADING = 100;
-const FILLER =
-  /^(participant|athlete|runner|rider|swimmer|competitor|attendee|참가자|s|of|the|or|de|du|del|der|des)$/;
+const PARTICLE = /^(s|of|the|or|de|du|del|der|des)$/;
+const PARTICIPANT = /^(participante?|athlete|runner|rider|swimmer|competitor|attendee|참가자)$/;
 const BRACKETS = /[([].*[)\]]/;
 // Brackets usually hold a hint, as in "Minor (Y/N)". These words make it another column.
 const CHANGES_MEANING =
   /emergen|\bice\b|\bkin\b|guardian|parent|team|club|group|dec|31|notfall|verein|urgence|tutor|equip|비상|보호자|팀/;
 
-/** Two forms of a heading: one for any spacing ("FirstName"), one for any order ("Name, first"). */
-function formsOf(heading) {
-  const words = plain(heading).match(/[\p{L}\p{N}]+/gu) ?? [heading];
-  const telling = words.filter(word => !FILLER.test(word));
-  const kept = telling.length > 0 ? telling : words;
-  return [words.join(''), kept.toSorted().join('')];
-}
+const wordsOf = heading =>
+  plain(heading)
+    .replace(/(?<=.)#/, ' number')
+    .match(/[\p{L}\p{N}]+/gu) ?? [heading];
+
+/** Two forms of a heading: one for any spacing ("firstname"), one for any order ("Name, first"). */
+const formsOf = words => [
+  words.join(''),
+  words
+    .filter(word => !PARTICLE.test(word))
+    .sort()
+    .join(''),
+];
 
 const spellings = Object.entries(HEADINGS).flatMap(([field, headings]) =>
-  headings.flatMap((heading, rank) => formsOf(heading).map(form => [form, { field, rank }])),
+  headings.flatMap((heading, rank) =>
+    formsOf(wordsOf(heading)).map(form => [form, { field, rank }]),
+  ),
 );
 const MEANINGS = new Map(uniqBy(spellings, ([form]) => form));
 
-const lookUp = heading =>
-  formsOf(heading)
+function lookUp(heading) {
+  const words = wordsOf(heading);
+  return [words, words.filter(word => !PARTICIPANT.test(word))]
+    .flatMap(formsOf)
     .map(form => MEANINGS.get(form))
     .find(Boolean);
+}
 
 function meaningOf(cell) {
   if (cell === '' || cell.length > LONGEST_HEADING) return undefined;

@@ -20,7 +20,8 @@ const PHONE = `mobile, mobile phone, mobile number, mobile no, mobile phone numb
 
 export const HEADINGS = {
   bib: list(`bib, bib number, bib no, bib nr, bib num, bib id, race bib, assigned bib, race number,
-    race no, start number, start no, plate, plate number,
+    race no, start number, start no, plate, plate number, rider number, rider no, runner number,
+    runner no, competitor number, participant number,
     startnummer, startnr, stnr, dossard, numéro de dossard, n° dossard, no dossard,
     dorsal, número de dorsal, n° dorsal, no dorsal, pettorale, número de peito,
     배번, 배번호, 배번 번호, 참가번호, 선수번호, 등번호, ゼッケン, ゼッケン番号,
@@ -53,6 +54,8 @@ export const HEADINGS = {
     age at race, age on day, age, age in years, alter, edad, età, idade, leeftijd,
     만 나이, 나이, 연령, 年齢`),
   guardianName: [...ofGuardian('name, full name, nom, nombre, 이름, 성명, 명'), ...GUARDIAN],
+  guardianFirstName: ofGuardian('first name, vorname, prénom'),
+  guardianLastName: ofGuardian('last name, surname, nachname, apellidos'),
   guardianPhone: ofGuardian(PHONE),
   guardianRelationship: [
     ...ofGuardian('relationship, relation, beziehung, lien, parentesco, 관계'),

@@ -32,12 +32,15 @@ function joinNames(given, family) {
 const isWithin = (name, part) =>
   name !== part && ` ${plain(name).replace(',', '')} `.includes(` ${plain(part)} `);
 
-/** Beside a first name, "Name" and "Nom" hold the last. Beside a last name, "Nombre" holds the first. */
-function fullName({ name = '', firstName = '', lastName = '', secondLastName }) {
+/** A part is undefined when the file has no column for it. */
+function fullName({ name = '', firstName, lastName, secondLastName }) {
+  const given = firstName ?? '';
   const family = compact([lastName, secondLastName]).join(' ');
-  if (!name || (firstName && family)) return joinNames(firstName, family);
-  if (isWithin(name, firstName || family)) return name;
-  return firstName ? joinNames(firstName, name) : joinNames(name, family);
+  if (!name || (given && family)) return joinNames(given, family);
+  if (isWithin(name, given || family)) return name;
+  // Beside a first name, "Name" and "Nom" hold the last. Beside a last name, "Nombre" holds the first.
+  if (lastName === undefined) return joinNames(given, name);
+  return firstName === undefined ? joinNames(name, family) : name;
 }
 
 function readName(values) {
@@ -71,7 +74,11 @@ function readConsent(values) {
   if (!readYesNo(answer) && answer !== '동의') return null;
   const guardianBib = /\d/.test(values.guardianBib) ? readBib(values.guardianBib) : undefined;
   const consent = {
-    name: readName({ name: values.guardianName }),
+    name: readName({
+      name: values.guardianName,
+      firstName: values.guardianFirstName,
+      lastName: values.guardianLastName,
+    }),
     phone: readPhone(values.guardianPhone),
     relationship: values.guardianRelationship || 'Guardian',
     basis: guardianBib ? 'led_by_guardian' : 'parental_consent',

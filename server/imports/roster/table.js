@@ -16,6 +16,8 @@ const HEADER_WITHIN_CHARACTERS = 50_000;
 // Leaves room for rows that will be skipped, and keeps the list of them readable.
 const MOST_ROWS = 5 * MAX_PARTICIPANTS;
 const MOST_COLUMNS = 500;
+// A person's row can hold words that are also headings, such as "U18" and "No".
+const STARTS_LIKE_A_BIB = /^\D?\d/;
 const UNHEADED_COLUMNS = { bib: 0, name: 1, group: 2, phone: 3 };
 const UNHEADED_WIDTH = 5;
 
@@ -45,7 +47,9 @@ function splitRows(text, delimiter, most) {
 /** The row that names the most fields, under whichever separator shows the most. */
 function findHeader(previews) {
   const candidates = previews.flatMap(({ separator, rows }) =>
-    rows.map(row => ({ ...row, separator, columns: findColumns(row.cells) })),
+    rows
+      .filter(row => !STARTS_LIKE_A_BIB.test(row.cells[0]))
+      .map(row => ({ ...row, separator, columns: findColumns(row.cells) })),
   );
   const fieldCount = ({ columns }) => Object.keys(columns).length;
   const header = maxBy(
