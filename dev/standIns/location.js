@@ -54,7 +54,9 @@ export function createStandInLocation(clock, settings) {
     },
     wake: wakes.emit,
     async followSchedule() {
-      if (!settings.canStartUnseen || !(clock.now() >= schedule?.from)) return;
+      const isStartDue = settings.canStartUnseen && clock.now() >= schedule?.from;
+      const isStopDue = clock.now() >= run?.until;
+      if (!isStartDue && !isStopDue) return;
       [run, schedule] = [schedule, null];
       await wakes.emit();
     },

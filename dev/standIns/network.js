@@ -12,7 +12,8 @@ function refusedSocket() {
 
 /**
  * Wraps a way to reach a server in a connection that can go wrong. Its condition is `online`,
- * `offline`, `no_socket`, `losing_replies` (requests arrive, answers do not) or `captive_portal`.
+ * `offline`, `no_socket`, `losing_replies` (requests arrive, answers do not), `hanging` (requests
+ * never come back) or `captive_portal`.
  */
 export function createBreakableNetwork({ serverUrl, adapter, openSocket }) {
   const send = axios.getAdapter(adapter, {});
@@ -24,6 +25,7 @@ export function createBreakableNetwork({ serverUrl, adapter, openSocket }) {
     if (condition === 'captive_portal')
       return { config, status: 200, headers: {}, data: PORTAL_PAGE };
     if (condition === 'online' || condition === 'no_socket') return send(config);
+    if (condition === 'hanging') return new Promise(() => {});
     if (condition === 'losing_replies') await send(config).catch(() => {});
     throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
   }

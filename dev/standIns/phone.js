@@ -134,7 +134,7 @@ export function createStandInPhone({ clock, server, storage = createMemoryStorag
       settings.isInSight = true;
       return resumes.emit();
     },
-    /** Does what the system would have done by now: timed notices, and a scheduled start. */
+    /** Does what the system would have done by now: timed notices, and a scheduled start or stop. */
     async catchUp() {
       notices.showDue();
       await gps.followSchedule();

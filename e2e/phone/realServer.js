@@ -38,6 +38,11 @@ export function withRealServer() {
     Object.assign(server, { url: ready.url, admin: createApiCaller(ready.url, ready.token) });
   });
 
+  beforeEach(() => {
+    // A real server speaks when it likes, so React must not expect every update inside `act`.
+    globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  });
+
   afterAll(async () => {
     if (!child.connected) return;
     child.disconnect();

@@ -34,7 +34,6 @@ export function createMemory({ storage, crashReports }) {
         hasConsented: ride.consent === 'given',
         signedOutBy: null,
         lastUploadAt: null,
-        arePositionsDeleted: false,
         receipt: null,
         refusedHelpId: null,
       }),

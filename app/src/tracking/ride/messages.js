@@ -26,12 +26,17 @@ function aboutOpening({ event }, now) {
   return { ...message(words, { values: { time, day } }), key: `waiting ${event.opensAt}` };
 }
 
+function aboutConsent({ hasConsented, ride: { consent } }) {
+  const isNews = hasConsented && consent !== 'declined';
+  return isNews ? urgent('consentEnded', { about: consent, values: { context: consent } }) : null;
+}
+
 function aboutTracking(status, now) {
-  const { phase, hasConsented, signedOutBy, signal } = status;
+  const { phase, signedOutBy, signal } = status;
   if (signal.isCheckingWindow && (phase === 'open' || phase === 'ended')) return null;
   if (phase === 'waiting') return aboutOpening(status, now);
   if (phase === 'signed_out') return urgent('signedOut', { values: { context: signedOutBy } });
-  if (phase === 'no_consent') return hasConsented ? urgent('consentEnded') : null;
+  if (phase === 'no_consent') return aboutConsent(status);
   if (phase !== 'open') return message(phase);
   if (signal.isLocationAllowed === undefined) return null;
   return signal.isLocationAllowed ? message('tracking') : urgent('permissionLost');

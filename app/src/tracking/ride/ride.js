@@ -8,12 +8,12 @@ import { steer } from './steer.js';
  * to `work`, which does whatever is due. docs/tracking.md describes it.
  */
 export function createRide(runtime) {
-  const { devices, session, clock, client } = runtime;
+  const { devices, session, clock } = runtime;
   const parts = assembleParts(runtime, () => nudge());
   const { memory, caller, feed, readiness, recorder, uploader, requests, gps, install } = parts;
   const { outbox } = requests;
   const status = createStatus(parts);
-  let isOnline = true;
+  let isOnline = null;
 
   const mayCall = () => memory.get() && !memory.get().signedOutBy;
 
@@ -118,11 +118,6 @@ export function createRide(runtime) {
     giveConsent: ask(fields => caller.insist('giveConsent', own(fields))),
     declineConsent: ask(() => caller.insist('declineConsent', own())),
     refresh: ask(feed.refresh),
-    deletePositions: ask(async () => {
-      await client.call('deletePositions', own());
-      recorder.clear();
-      memory.change({ arePositionsDeleted: true });
-    }),
     mend: ask(readiness.mend),
     testVoice: press(readiness.testVoice),
     signOut: () => Promise.all([runtime.signOut(), outbox.clear()]),

@@ -56,7 +56,6 @@ function describeRide(facts) {
     isLeaveUnsent: Boolean(unsent.leave),
     isOutboxFailing: facts.isOutboxFailing,
     lastUploadAt,
-    arePositionsDeleted: saved.arePositionsDeleted,
     signal,
     readiness,
   };

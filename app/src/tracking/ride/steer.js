@@ -27,4 +27,5 @@ export async function steer(parts, status, clock) {
     !isEndInDoubt && gps.follow({ ...current, isAllowed: signal.isLocationAllowed }),
     phase !== 'open' && forgetPositions(parts, current, now),
   ]);
+  status.update();
 }

@@ -33,7 +33,7 @@ export function createUploader({ devices, clock }, { memory, caller, buffer, may
     unansweredSince = null;
     answeredSince ??= devices.clock.now();
     isBehind = hasMore || batch.length === 0;
-    memory.change({ lastUploadAt: clock.now(), arePositionsDeleted: false });
+    memory.change({ lastUploadAt: clock.now() });
     if (batch.length > 0) await buffer.dropThrough(batch.at(-1).seq);
     return true;
   }

@@ -7,7 +7,7 @@ export function MistakeConfirm({ onClose }) {
     <Confirm
       title={t('ride.mistake.title')}
       text={t('ride.mistake.text')}
-      confirmLabel={t('ride.mistake.label')}
+      confirmLabel={t('ride.mistake.confirm')}
       cancelLabel={t('ride.mistake.keep')}
       onConfirm={useRuntime().ride.retractHelp}
       onClose={onClose}

@@ -1,4 +1,3 @@
-import { DeletionConfirm } from './DeletionConfirm.jsx';
 import { MenuSheet } from './MenuSheet.jsx';
 import { MistakeConfirm } from './MistakeConfirm.jsx';
 import { ReadinessSheet } from './ReadinessSheet.jsx';
@@ -9,7 +8,6 @@ const SHEETS = {
   readiness: ReadinessSheet,
   mistake: MistakeConfirm,
   signOut: SignOutConfirm,
-  deletion: DeletionConfirm,
 };
 
 export function RideSheet({ name, onClose }) {

@@ -1,26 +1,12 @@
 import { DONE_STATES } from '@lanterne/shared/constants';
-import Check from 'lucide-react-native/icons/check';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button.jsx';
 import { useRuntime } from '../../../data/runtimeHooks.js';
 import { t } from '../../../i18n/index.js';
+import { space } from '../../../theme/index.js';
+import { DeleteRouteButton } from '../Consent/DeleteRouteButton.jsx';
 import { HelpButton } from './HelpButton.jsx';
 import { OkButton } from './OkButton.jsx';
-
-function Farewell({ status: { arePositionsDeleted }, onOpen }) {
-  return (
-    <View>
-      <Button label={t('common.signOut')} onPress={() => onOpen('signOut')} />
-      <Button
-        kind="plain"
-        icon={arePositionsDeleted ? Check : undefined}
-        label={t(arePositionsDeleted ? 'ride.deletion.done' : 'ride.deletion.label')}
-        disabled={arePositionsDeleted}
-        onPress={() => onOpen('deletion')}
-      />
-    </View>
-  );
-}
 
 function UpperButton({ status, onOpen }) {
   const { ride, devices } = useRuntime();
@@ -34,8 +20,13 @@ function UpperButton({ status, onOpen }) {
   if (status.answer === 'mistake') {
     return <OkButton hint={t('ride.mistake.label')} onPress={() => onOpen('mistake')} />;
   }
-  const isOver = DONE_STATES.includes(status.phase);
-  return isOver ? <Farewell status={status} onOpen={onOpen} /> : <OkButton />;
+  if (!DONE_STATES.includes(status.phase)) return <OkButton />;
+  return (
+    <View style={styles.farewell}>
+      <Button label={t('common.signOut')} onPress={() => onOpen('signOut')} />
+      <DeleteRouteButton />
+    </View>
+  );
 }
 
 export function RiderButtons({ status, onOpen }) {
@@ -51,3 +42,7 @@ export function RiderButtons({ status, onOpen }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  farewell: { gap: space.xs },
+});

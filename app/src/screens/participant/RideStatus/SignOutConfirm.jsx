@@ -13,7 +13,7 @@ export function SignOutConfirm({ onClose }) {
     <Confirm
       title={t('ride.signOut.title')}
       text={t('ride.signOut.text', { context })}
-      confirmLabel={t('common.signOut')}
+      confirmLabel={t('ride.signOut.confirm')}
       onConfirm={ride.signOut}
       onClose={onClose}
     >
