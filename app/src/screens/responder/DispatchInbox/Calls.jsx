@@ -1,0 +1,37 @@
+import { StyleSheet, View } from 'react-native';
+import { CallButton } from '../../../components/CallButton.jsx';
+import { Row } from '../../../components/Row.jsx';
+import { t } from '../../../i18n/index.js';
+import { space } from '../../../theme/index.js';
+import { CallHq } from './CallHq.jsx';
+
+function Guardian({ guardian }) {
+  if (!guardian) return <Row title={t('alert.guardian.none')} />;
+  const { name, phone } = guardian;
+  return (
+    <Row title={t('alert.guardian.named', { name })} detail={phone}>
+      <CallButton isIconOnly phone={phone} label={t('alert.guardian.call')} />
+    </Row>
+  );
+}
+
+export function Calls({ participant: { phone, isMinor, guardian }, event }) {
+  return (
+    <>
+      <View style={styles.calls}>
+        <CallButton
+          phone={phone}
+          label={t(phone ? 'alert.call' : 'alert.noPhone')}
+          style={styles.call}
+        />
+        <CallHq event={event} style={styles.call} />
+      </View>
+      {isMinor && <Guardian guardian={guardian} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  calls: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  call: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: space.lg },
+});
