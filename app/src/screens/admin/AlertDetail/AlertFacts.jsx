@@ -40,6 +40,13 @@ export function AlertFacts({ alert, person }) {
           text={t('alert.place.unknownText')}
         />
       )}
+      {person?.untracked && isUnclosed(alert) && alert.lat !== null && (
+        <Notice
+          color="warning"
+          title={t('common.standing.untracked')}
+          text={t('alert.place.untracked')}
+        />
+      )}
       {reassurance && isUnclosed(alert) && (
         <Notice
           color="good"

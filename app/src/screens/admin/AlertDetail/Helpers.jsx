@@ -1,3 +1,5 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button.jsx';
@@ -77,6 +79,7 @@ export function Helpers({ detail, dispatch }) {
       {others.length > 0 && (
         <Button
           kind="plain"
+          icon={showsOthers ? ChevronUp : ChevronDown}
           aria-expanded={showsOthers}
           label={t(showsOthers ? 'alert.helpers.hideOthers' : 'alert.helpers.showOthers')}
           onPress={() => setShowsOthers(!showsOthers)}

@@ -50,23 +50,15 @@ function useSoundBanner() {
   };
 }
 
-/** A phone shows what is selected or, with its sheet down, only the top of the list. */
-function isOnPhoneMonitor(row, rows, params) {
-  if (Object.keys(params).length > 0) return row.key === params.alertId;
-  return row === (rows.find(each => isUnattendedHelp(each.alerts[0])) ?? rows[0]);
-}
-
-/** Stands in for the list of alerts wherever that is out of sight. */
+/** Stands in for the list of alerts, which only the wide monitor always has in sight. */
 function useAlertBanner() {
-  const { name, params = {} } = useRoute();
+  const { name, params } = useRoute();
   const open = useOpen();
-  const isWide = useIsWide();
-  const isMonitor = name === 'Monitor';
-  const allRows = useAlertRows();
-  const rows = allRows
+  const isListInSight = useIsWide() && name === 'Monitor';
+  const rows = useAlertRows()
     .filter(row => row.isSounding || isUnattendedHelp(row.alerts[0]))
-    .filter(row => !isMonitor || !(isWide || isOnPhoneMonitor(row, allRows, params)));
-  if (rows.length === 0) return null;
+    .filter(row => row.key !== params?.alertId);
+  if (isListInSight || rows.length === 0) return null;
 
   const row = mostSeriousOf(rows);
   const { what, who } = describeRow(row);
@@ -129,5 +121,5 @@ export function WatchBanners({ isInSight, children }) {
 }
 
 const styles = StyleSheet.create({
-  banners: { gap: space.xs },
+  banners: { gap: space.xs, paddingBottom: space.xs },
 });

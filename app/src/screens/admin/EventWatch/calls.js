@@ -1,11 +1,15 @@
 // What calls for attention at HQ: alerts, and children whose tracking ended on the course.
 import { ALERT_KINDS, DONE_STATES } from '@lanterne/shared/constants';
+import { isAccountedFor } from '@lanterne/shared/rules';
 import { formatPerson, joinFacts } from '../../../i18n/format.js';
 import { t } from '../../../i18n/index.js';
 import { AWAY } from './alertRows.js';
 
-export const isUntrackedChild = ({ isMinor, untracked, state }) =>
-  isMinor && untracked === 'consent_ended' && !DONE_STATES.includes(state);
+export const isUntrackedChild = person =>
+  person.isMinor &&
+  person.untracked === 'consent_ended' &&
+  !DONE_STATES.includes(person.state) &&
+  !isAccountedFor(person);
 
 /** Names one call of an alert or a child, so that answering it does not answer their next. */
 export const callKeyOf = ({ id, soundedAt, lastFixAt }) => `${id} ${soundedAt ?? lastFixAt}`;

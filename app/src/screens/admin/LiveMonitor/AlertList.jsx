@@ -32,7 +32,7 @@ export function AlertList() {
       )}
       <FlatList
         data={others}
-        windowSize={5}
+        initialNumToRender={24}
         renderItem={({ item }) => drawRow(item)}
         style={styles.list}
         contentContainerStyle={styles.rows}

@@ -7,8 +7,8 @@ import { useNow } from '../../../data/runtimeHooks.js';
 import { formatTimer, joinFacts } from '../../../i18n/format.js';
 import { t } from '../../../i18n/index.js';
 import { colors, corners, faded, space, tabular, tones } from '../../../theme/index.js';
-import { AWAY, isAwayFromCourse } from '../EventWatch/alertRows.js';
-import { describeGuardian, describeRow } from '../EventWatch/calls.js';
+import { AWAY, isAwayFromCourse, isUnattendedHelp } from '../EventWatch/alertRows.js';
+import { describeRow } from '../EventWatch/calls.js';
 import { useOpen } from '../EventWatch/useOpen.js';
 import { describePlace, describeProgress, progressOf } from './words.js';
 
@@ -28,9 +28,9 @@ function describeWhere({ key, alerts }) {
 function describeMinors(alerts) {
   const minors = alerts.map(alert => alert.participant).filter(({ isMinor }) => isMinor);
   if (minors.length === 0) return null;
-  return alerts.length > 1
-    ? t('alert.guardian.minors', { count: minors.length })
-    : joinFacts(t('common.minor'), describeGuardian(minors[0].guardian));
+  if (alerts.length > 1) return t('alert.guardian.minors', { count: minors.length });
+  const phone = minors[0].guardian?.phone;
+  return joinFacts(t('common.minor'), phone && t('alert.guardian.phone', { phone }));
 }
 
 function describeNews(alerts) {
@@ -60,7 +60,10 @@ export const AlertRow = memo(function AlertRow({ row, isSelected }) {
       onPress={() => open.row(row)}
       style={[
         styles.row,
-        row.isSounding && { backgroundColor: faded(color, 0.16), borderColor: color },
+        (row.isSounding || isUnattendedHelp(alert)) && {
+          backgroundColor: faded(color, 0.16),
+          borderColor: color,
+        },
         isSelected && styles.selected,
       ]}
     >

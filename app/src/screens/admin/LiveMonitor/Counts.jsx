@@ -20,7 +20,7 @@ const Count = memo(function Count({ standing, count, isSelected }) {
     <Tappable
       aria-label={t('monitor.header.count', { standing: name, total })}
       onPress={() => open.list(standing)}
-      style={[styles.count, isWide && styles.roomy, isSelected && styles.selected]}
+      style={[styles.count, isSelected && styles.selected]}
     >
       <View style={styles.name}>
         <View style={[styles.dot, { backgroundColor: standingLooks[standing].color }]} />
@@ -64,9 +64,9 @@ export function Counts() {
 
 const styles = StyleSheet.create({
   strip: { flexGrow: 0 },
-  counts: { paddingHorizontal: space.sm, paddingVertical: space.xs },
-  count: { paddingHorizontal: space.sm, paddingVertical: 2, borderRadius: corners.input },
-  roomy: { paddingHorizontal: space.md },
+  counts: { padding: space.xs },
+  count: { paddingHorizontal: space.md, paddingVertical: 2, borderRadius: corners.input },
+
   selected: { backgroundColor: colors.raised },
   name: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   dot: { width: space.sm, height: space.sm, borderRadius: corners.round },

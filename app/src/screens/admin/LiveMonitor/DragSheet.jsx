@@ -44,11 +44,17 @@ export function DragSheet({ tone, stops, stop, onRest, heading, children }) {
     },
   });
 
-  const { ground, muted } = tones[tone];
+  function handlePress() {
+    // A drag with a mouse ends in a press as well.
+    const isAtRest = Math.abs(height.get() - restHeight) < 1;
+    if (isAtRest) onRest(stop === topStop ? 0 : topStop);
+  }
+
+  const { ground, rule, muted } = tones[tone];
   return (
     <Animated.View
       testID="monitor-sheet"
-      style={[styles.sheet, { backgroundColor: ground }, sized]}
+      style={[styles.sheet, { backgroundColor: ground, borderColor: rule }, sized]}
     >
       {heading && <View style={styles.heading}>{heading}</View>}
       {children}
@@ -56,7 +62,7 @@ export function DragSheet({ tone, stops, stop, onRest, heading, children }) {
         <View collapsable={false} style={[styles.handle, heading && styles.overHeading]}>
           <Tappable
             aria-label={t(stop === topStop ? 'monitor.sheet.collapse' : 'monitor.sheet.expand')}
-            onPress={() => onRest(stop === topStop ? topStop - 1 : stop + 1)}
+            onPress={handlePress}
             style={styles.press}
           >
             <View style={[styles.grip, { backgroundColor: faded(muted, 0.5) }]} />
@@ -75,6 +81,7 @@ const styles = StyleSheet.create({
     left: 0,
     overflow: 'hidden',
     paddingTop: space.xl,
+    borderTopWidth: 1,
     borderTopLeftRadius: corners.sheet,
     borderTopRightRadius: corners.sheet,
     ...lifts.sheet,

@@ -49,7 +49,7 @@ export function FieldMap({ hasFilter, hasProfile, covered: { right = 0, bottom =
   const focus = useMapFocus();
   const [filter, setFilter] = useState({ search: '', group: null });
 
-  const matches = matching(people, filter);
+  const matches = hasFilter ? matching(people, filter) : people;
   const dots = dotsOf(people, { matches, selectedId: focus.selectedId, now });
   const pins = pinsOf(rows);
   if (!layout.course && [...people, ...pins].every(({ lat }) => lat === null)) {

@@ -1,6 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
+import Search from 'lucide-react-native/icons/search';
+import SearchX from 'lucide-react-native/icons/search-x';
 import { useEffect, useState } from 'react';
-import { BackHandler, Platform, StyleSheet, View } from 'react-native';
+import { BackHandler, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Button } from '../../../components/Button.jsx';
+import { t } from '../../../i18n/index.js';
 import { space } from '../../../theme/index.js';
 import { useOpen } from '../EventWatch/useOpen.js';
 import { AlertList } from './AlertList.jsx';
@@ -13,9 +17,12 @@ import { PhaseBanner } from './PhaseBanner.jsx';
 import { useScene } from './SceneProvider.jsx';
 import { Selected } from './Selected.jsx';
 
-const HEADING_HEIGHT = 72;
-const FIRST_ALERT_HEIGHT = 124;
-const DETAIL_SHARE = 0.7;
+const HEADING_HEIGHT = 68;
+const FIRST_ALERT_HEIGHT = 140;
+const DETAIL_SHARE = 0.64;
+const MIDDLE_STOP = 1;
+// From this height up there is room for the first alert as well as the map.
+const TALL_WINDOW = 760;
 
 function useBackCloses(isOpen) {
   const open = useOpen();
@@ -30,21 +37,23 @@ function useBackCloses(isOpen) {
   }, [isListening, open]);
 }
 
-/** The heights at which the sheet rests. With an alert open, the lowest still shows the first. */
-function stopsOf({ selection, rows }, stageHeight) {
-  if (selection) return [HEADING_HEIGHT + space.xxl, stageHeight * DETAIL_SHARE, stageHeight];
-  return [HEADING_HEIGHT + (rows.length > 0 ? FIRST_ALERT_HEIGHT : 0), stageHeight];
+function stopsOf(selection, stageHeight) {
+  const [low, middle] = selection
+    ? [HEADING_HEIGHT + space.xxl, stageHeight * DETAIL_SHARE]
+    : [HEADING_HEIGHT, HEADING_HEIGHT + FIRST_ALERT_HEIGHT];
+  return [low, Math.min(middle, stageHeight), stageHeight];
 }
 
 export function PhoneMonitor() {
-  const scene = useScene();
-  const { selection } = scene;
+  const { selection, rows } = useScene();
+  const isTall = useWindowDimensions().height >= TALL_WINDOW;
   const [stageHeight, setStageHeight] = useState(0);
   const [dragged, setDragged] = useState(null);
+  const [isFiltering, setIsFiltering] = useState(false);
   useBackCloses(selection !== null);
 
-  const stops = stopsOf(scene, stageHeight);
-  const firstStop = selection ? 1 : 0;
+  const stops = stopsOf(selection, stageHeight);
+  const firstStop = selection || (isTall && rows.length > 0) ? MIDDLE_STOP : 0;
   const stop = dragged && dragged.key === selection?.key ? dragged.stop : firstStop;
 
   return (
@@ -53,6 +62,12 @@ export function PhoneMonitor() {
         <View style={styles.header}>
           <View style={styles.title}>
             <EventTitle />
+            <Button
+              isIconOnly
+              icon={isFiltering ? SearchX : Search}
+              label={t(isFiltering ? 'monitor.search.hide' : 'monitor.search.show')}
+              onPress={() => setIsFiltering(!isFiltering)}
+            />
           </View>
           <Counts />
           <View style={styles.phase}>
@@ -65,7 +80,10 @@ export function PhoneMonitor() {
         style={styles.stage}
         onLayout={({ nativeEvent }) => setStageHeight(nativeEvent.layout.height)}
       >
-        <FieldMap hasFilter={!selection} covered={{ bottom: stops[Math.min(stop, firstStop)] }} />
+        <FieldMap
+          hasFilter={isFiltering && !selection}
+          covered={{ bottom: stops[Math.min(stop, MIDDLE_STOP)] }}
+        />
         <DragSheet
           tone={selection ? 'light' : 'dark'}
           stops={stops}
@@ -87,8 +105,14 @@ export function PhoneMonitor() {
 }
 
 const styles = StyleSheet.create({
-  header: { gap: space.xs, paddingTop: space.sm, paddingBottom: space.xs },
-  title: { flexDirection: 'row', paddingHorizontal: space.lg },
+  header: { paddingTop: space.sm, paddingBottom: space.xs },
+  title: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingLeft: space.lg,
+    paddingRight: space.md,
+  },
   phase: { paddingHorizontal: space.sm },
   stage: { flex: 1 },
   alerts: { flex: 1, paddingHorizontal: space.sm },

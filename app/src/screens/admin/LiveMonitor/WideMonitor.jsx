@@ -39,12 +39,12 @@ export function WideMonitor() {
               hasProfile
               covered={{ right: selection ? widths.card + space.md : 0 }}
             />
+            {selection && (
+              <FloatingCard focusKey={selection.key} width={widths.card}>
+                <Selected />
+              </FloatingCard>
+            )}
           </View>
-          {selection && (
-            <FloatingCard focusKey={selection.key} width={widths.card}>
-              <Selected />
-            </FloatingCard>
-          )}
         </View>
       </View>
     </View>

@@ -1,5 +1,5 @@
 // The monitor's facts as phrases.
-import { ACCEPT_WITHIN_MS, AID_RADIUS_M } from '@lanterne/shared/constants';
+import { ACCEPT_WITHIN_MS, AID_RADIUS_M, DAY_MS } from '@lanterne/shared/constants';
 import {
   formatBattery,
   formatDayAndTime,
@@ -7,16 +7,15 @@ import {
   formatDuration,
   formatKm,
   formatTime,
-  inEventZone,
   joinFacts,
 } from '../../../i18n/format.js';
 import { t } from '../../../i18n/index.js';
 import { CONCERNS_LIST } from './field.js';
 
-/** The time, with the day unless that is today. */
+/** The time, with the day when that is not plain from the hour. */
 export function formatMoment(moment, { event, now }) {
-  const isToday = inEventZone(moment, event).toISODate() === inEventZone(now, event).toISODate();
-  return isToday ? formatTime(moment, event) : formatDayAndTime(moment, event);
+  const isNear = Math.abs(Date.parse(moment) - now) < DAY_MS / 2;
+  return isNear ? formatTime(moment, event) : formatDayAndTime(moment, event);
 }
 
 export const describeKilometre = courseM =>

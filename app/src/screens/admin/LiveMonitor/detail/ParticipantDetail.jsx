@@ -26,7 +26,7 @@ export function ParticipantDetail({ person }) {
       label={joinFacts(
         t(`common.standing.${standing}`),
         person.isMinor && t('common.minor'),
-        person.group,
+        person.group && t('monitor.person.group', { group: person.group }),
       )}
       title={formatPerson(person)}
     >
