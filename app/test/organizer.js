@@ -1,0 +1,80 @@
+import { randomUUID } from 'node:crypto';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { iso, sampleRecords } from '../../dev/standIns/records.js';
+import { renderApp } from './renderApp.jsx';
+import { createStandIns } from './standIns.js';
+
+/** Someone just put on the sample event's roster, as HQ sees them. */
+export const sampleEntrant = changes => ({
+  ...sampleRecords().participant,
+  id: randomUUID(),
+  version: 1,
+  phone: '010-5550-0101',
+  lat: null,
+  lon: null,
+  accuracyM: null,
+  speedMps: null,
+  battery: null,
+  lastFixAt: null,
+  lastContactAt: null,
+  distanceM: 0,
+  courseM: null,
+  offCourseM: null,
+  hasSetOff: false,
+  stillSince: null,
+  aidStay: null,
+  guardianAskedAt: null,
+  declinedAt: null,
+  signedInAt: null,
+  phoneChangedAt: null,
+  isBibLocked: false,
+  phoneProblems: [],
+  droppedFixes: 0,
+  promptDeadlineAt: null,
+  untracked: null,
+  hasEverConsented: false,
+  isNonStarter: false,
+  accountedFor: null,
+  positionsDeletedAt: null,
+  ...changes,
+});
+
+/** Presses the last control of that name, which is the one in the topmost sheet. */
+export async function press(name, role = 'button') {
+  const controls = await screen.findAllByRole(role, { name });
+  await act(async () => void fireEvent.press(controls.at(-1)));
+}
+
+/**
+ * Opens a section of the sample event on an organizer's phone. The backend answers with the given
+ * `participants` and `alerts`. The other options are those of createStandIns.
+ */
+export async function openSection(section, { participants = [], alerts = [], ...options } = {}) {
+  const standIns = createStandIns(options);
+  const { backend, clock, phone } = standIns;
+  const event = () => ({
+    ...backend.records.event,
+    ...backend.records.window,
+    status: 'live',
+    version: 1,
+    laps: 1,
+    ageOfMajority: 18,
+    smsTemplate: null,
+    serverTime: iso(clock.now()),
+    participantCount: participants.length,
+    unclosedAlertCount: 0,
+  });
+  backend.answer('listEvents', () => [event()]);
+  backend.answer('getEvent', event);
+  backend.answer('listParticipants', () => participants);
+  backend.answer('listAlerts', () => alerts);
+  backend.answer('listResponders', () => []);
+
+  const { session } = await renderApp(phone);
+  await act(() =>
+    session.set({ role: 'admin', token: 'stand-in', admin: { email: 'director@example.org' } }),
+  );
+  await press(new RegExp(event().name));
+  await press(new RegExp(`^${section}($|,)`));
+  return standIns;
+}
