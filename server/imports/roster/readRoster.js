@@ -5,6 +5,8 @@ import { readPerson } from './person.js';
 import { readTable } from './table.js';
 
 const SAVE_AS_CSV = 'Save the roster as CSV UTF-8.';
+// Some registration systems export this under the name .xls.
+const MARKUP = /^\s*<(\?xml|!doctype|html|table)/i;
 const UNDECODED = '\ufffd';
 
 /** A name in a guessed encoding would lock its owner out at sign-in. */
@@ -35,6 +37,8 @@ function checkMinorsAreKnown({ headings, rows }) {
  */
 export function readRoster(bytes, options) {
   const text = readText(bytes, SAVE_AS_CSV);
+  if (MARKUP.test(text))
+    throw new FileRefusal('WRONG_FILE_KIND', `This is an XML file or a web page. ${SAVE_AS_CSV}`);
   checkEncoding(text);
   const table = readTable(text);
   if (!options.allAdults) checkMinorsAreKnown(table);

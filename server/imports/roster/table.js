@@ -31,7 +31,9 @@ const missingColumn = name =>
 function splitRows(text, delimiter, most) {
   const rows = [];
   let line = 1;
-  Papa.parse(text, {
+  // People type a space after the separator, which would hide an opening quotation mark.
+  const spaceBeforeQuote = new RegExp(`(?<=[${delimiter}]) +(?="[^"])`, 'g');
+  Papa.parse(text.replace(spaceBeforeQuote, ''), {
     delimiter,
     newline: '\n',
     step({ data, errors }, parser) {
@@ -69,7 +71,8 @@ function assumeOrder(previews) {
   }));
   const { separator, rows } = maxBy(tables, table => table.rows.flatMap(row => row.cells).length);
   const [bib = '', name = ''] = rows[0]?.cells ?? [];
-  if (!/\d/.test(bib) || !/\p{L}/u.test(name)) throw missingColumn('bib or name');
+  const isTooWide = rows.every(({ cells }) => cells.slice(UNHEADED_WIDTH).some(Boolean));
+  if (!/\d/.test(bib) || !/\p{L}/u.test(name) || isTooWide) throw missingColumn('bib or name');
 
   const ageField = guessAgeField(compact(rows.map(({ cells }) => cells[UNHEADED_WIDTH - 1])));
   const hasAgeColumn = rows.some(({ cells }) => cells.length >= UNHEADED_WIDTH);

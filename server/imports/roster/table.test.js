@@ -27,6 +27,7 @@ test.each([
     'columns in another order',
     toFile('Minor,Phone,Name,Group,Bib', 'no,555 0112,Noor Aziz,Open,12'),
   ],
+  ['spaces before quoted cells', toFile(HEADER, '12, "Noor Aziz", "Open", 555 0112, no')],
   ['no header', toFile(ROW)],
   ['a title and no header', toFile('Start list', ROW)],
   ['invisible characters', toFile(HEADER, '12\u200b,Noor\u00a0 Aziz,Open,\u202a555 0112\u202c,no')],
@@ -42,6 +43,12 @@ test("a row's number is its line, counting titles, empty lines and line breaks i
 test('a row whose unquoted comma shifts its cells is skipped', () => {
   const { skipped } = readLines(HEADER, ROW, '13,Aziz, Sami,Open,555 0113,');
   expect(skipped).toMatchObject([{ bib: '13', reason: expect.stringContaining('More cells') }]);
+});
+
+test('a quoted comma stays in its cell after a typed space', () => {
+  expect(readLines('Bib, Name, Minor', '12, "Aziz, Noor", no').people).toMatchObject([
+    { name: 'Aziz, Noor' },
+  ]);
 });
 
 test('a row cut off before its minor cell is not taken for an adult', () => {
@@ -66,6 +73,8 @@ test.each([
   ['no bib column', toFile('Name,Age', 'Noor Aziz,30'), 'No bib column'],
   ['only first names', toFile('Bib,First name,Age', '1,Noor,30'), 'No name column'],
   ['unknown headings', toFile('Kilpailija,Ikä', 'Noor Aziz,30'), 'No bib or name column'],
+  ['no header over six columns', toFile('12,Aziz,Noor,Open,555 0112,no'), 'Head the columns'],
+  ['an HTML table', '<html><table></table></html>', 'web page'],
   ['Latin-1 letters', Buffer.from(toFile(HEADER, '1,Zoë Roy,,,no'), 'latin1'), 'CSV UTF-8'],
   ['half of its last letter', Buffer.from(`${CLEAN}13,김`).subarray(0, -1), 'cut off'],
   ['an unclosed quotation mark', toFile(HEADER, ROW, '13,"Sami,,,no', ROW), 'line 3'],
