@@ -1,8 +1,9 @@
 import 'leaflet/dist/leaflet.css';
-import { MapContainer, Pane, TileLayer } from 'react-leaflet';
+import { MapContainer, Pane } from 'react-leaflet';
 import { StyleSheet, View } from 'react-native';
 import { MAX_ZOOM, MIN_ZOOM } from '../../../components/map/camera.js';
 import { DOT_LEVEL, levelOf } from '../../../components/map/layers/symbols.js';
+import { DarkTileLayer } from './DarkTileLayer.jsx';
 import { DotLayer } from './DotLayer.jsx';
 import './map.css';
 import { MarkerLayer } from './MarkerLayer.jsx';
@@ -23,6 +24,7 @@ const OPTIONS = {
   trackResize: false,
   // During that animation Leaflet ignores a new camera and draws moving dots in the wrong place.
   zoomAnimation: false,
+  fadeAnimation: false,
 };
 
 const isBelowDots = marker => levelOf(marker.look) < DOT_LEVEL;
@@ -39,7 +41,7 @@ function LeafletMap({ tileUrl, shapes, dots, markers, ...viewport }) {
       {...OPTIONS}
     >
       <Viewport {...viewport} />
-      {tileUrl && <TileLayer className="map-tiles" url={tileUrl} maxZoom={MAX_ZOOM} />}
+      {tileUrl && <DarkTileLayer url={tileUrl} />}
       <ShapeLayer shapes={shapes} meridian={meridian} />
       <Pane name="marks">
         <MarkerLayer markers={markers.filter(isBelowDots)} meridian={meridian} />

@@ -33,10 +33,6 @@
     linear-gradient(90deg, #ffffff08 1px, transparent 1px);
   background-size: 80px 80px;
 }
-/* Turns an ordinary light map into a dim one on which the course and the dots stand out. */
-.map-tiles {
-  filter: invert(1) hue-rotate(180deg) saturate(0.4) brightness(1.8) contrast(0.9) opacity(0.55);
-}
 
 .map-face {
   position: absolute;
