@@ -57,6 +57,7 @@ export function CourseMap({ fitTo, fitKey, homeTo, padding = {}, centreLabel, st
     hasSubject: Boolean(course) || orWholeEvent(fitTo).length > 0,
     fitKey: JSON.stringify([fitKey, course?.lengthM, course?.points[0]]),
     padding,
+    hasWholeZooms: Map.hasWholeZooms,
   });
   const layers = useLayers(props, lens.view, { showsPieces, dotLimit: Map.dotLimit });
   const { markers, onPress } = useTouches(props, layers, lens);

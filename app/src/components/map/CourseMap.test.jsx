@@ -86,6 +86,15 @@ describe('where the map looks', () => {
     expect([metresFromCentre(at(800)), camera().zoom]).toEqual([0, 16]);
   });
 
+  test('a map with whole zooms is fitted at the next one out', () => {
+    const TiledMap = props => <ListMap {...props} />;
+    TiledMap.hasWholeZooms = true;
+
+    showMap(TiledMap, { layout: layoutOf() });
+
+    expect(camera().zoom).toBe(11);
+  });
+
   test('the fit button brings in an alert far from the course', () => {
     show({ alerts: [{ ...help, ...at(30_000) }] });
 

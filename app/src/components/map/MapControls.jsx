@@ -3,23 +3,21 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { StyleSheet, View } from 'react-native';
 import { t } from '../../i18n/index.js';
-import { sizes, space } from '../../theme/index.js';
+import { space } from '../../theme/index.js';
 import { Button } from '../Button.jsx';
+import { buttonAreaOf } from './buttonArea.js';
 import { ScaleBar } from './ScaleBar.jsx';
-
-const ROW_HEIGHT = sizes.touch + 2 * space.md;
-const COLUMN_HEIGHT = ROW_HEIGHT + 2 * (sizes.touch + space.sm);
 
 /** The scale and the zoom buttons, at the foot of the part of the map that is not covered. */
 export function MapControls({ view, padding, onZoom, onFit }) {
-  const { top = 0, right = 0, bottom = 0, left = 0 } = padding;
-  const room = view.height - top - bottom;
-  if (room < ROW_HEIGHT) return null;
+  const { right = 0, bottom = 0, left = 0 } = padding;
+  const area = buttonAreaOf(view, padding);
+  if (!area) return null;
 
   return (
     <View style={[styles.foot, { right, bottom, left }]}>
       <ScaleBar view={view} />
-      <View style={[styles.buttons, room < COLUMN_HEIGHT && styles.inRow]}>
+      <View style={[styles.buttons, area.isRow && styles.inRow]}>
         <Button isIconOnly icon={Plus} label={t('map.zoomIn')} onPress={() => onZoom(1)} />
         <Button isIconOnly icon={Minus} label={t('map.zoomOut')} onPress={() => onZoom(-1)} />
         <Button isIconOnly icon={Maximize} label={t('map.fit')} onPress={onFit} />

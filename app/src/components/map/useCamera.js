@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
-import { cameraAround, cameraOn, fromPixel, openingOf, pixelsApart } from './camera.js';
+import { cameraClearOfButtons } from './buttonArea.js';
+import { cameraOn, fromPixel, openingOf, pixelsApart } from './camera.js';
 
 // A native map settles close to the camera that it is given, not exactly on it.
 const isShowing = (view, camera) =>
@@ -10,7 +11,7 @@ const isShowing = (view, camera) =>
  * It fits `subject()` when `fitKey` changes, and keeps those points in sight through changes of
  * size and padding until the user takes over.
  */
-export function useCamera({ subject, hasSubject, fitKey, padding }) {
+export function useCamera({ subject, hasSubject, fitKey, padding, hasWholeZooms }) {
   const [size, setSize] = useState(null);
   const [camera, setCamera] = useState(null);
   const [shown, setShown] = useState(null);
@@ -24,7 +25,10 @@ export function useCamera({ subject, hasSubject, fitKey, padding }) {
 
   function fit(points) {
     keptInSight.current = points;
-    if (size) send(cameraAround(points, size, padding));
+    if (!size) return;
+    const exact = cameraClearOfButtons(points, size, padding);
+    const middle = fromPixel({ ...exact, ...size }, openingOf(size, padding));
+    send(hasWholeZooms ? cameraOn(middle, Math.floor(exact.zoom), size, padding) : exact);
   }
 
   function handOver() {

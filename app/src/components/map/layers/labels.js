@@ -8,12 +8,13 @@ const LABEL_PADDING = 18;
 const WIDEST_LABEL = 200;
 // More labels than this cannot be read, and placing them would slow a crowded map.
 const MOST_LABELS = 150;
-/** For each `side` that a label can have, its direction from the symbol as `[across, down]`. */
+const SIDES = { right: [1, 0], left: [-1, 0], above: [0, -1], below: [0, 1] };
+/**
+ * For each `side` that a label can have, its direction from the symbol as `[across, down]`. Only
+ * kilometre marks use the corners, where a bib would seem to belong to the next marker.
+ */
 export const DIRECTIONS = {
-  right: [1, 0],
-  left: [-1, 0],
-  above: [0, -1],
-  below: [0, 1],
+  ...SIDES,
   aboveRight: [1, -1],
   aboveLeft: [-1, -1],
   belowRight: [1, 1],
@@ -62,10 +63,9 @@ const isCutOff = ({ x, y, width, height }, view) =>
   Math.min(x, view.width - x) < width / 2 || Math.min(y, view.height - y) < height / 2;
 
 /** The free side that shows the label whole and hides the least of the course, if any is free. */
-function labelBox(label, symbol, { taken, trace, view }) {
+function labelBox(label, symbol, { taken, trace, view }, sides = SIDES) {
   const width = labelWidthOf(label);
-  const cost = box => box.hidden + box.remoteness;
-  return Object.entries(DIRECTIONS)
+  return Object.entries(sides)
     .map(([side, [across, down]]) => ({
       side,
       x: symbol.x + (across * (symbol.width + width)) / 2,
@@ -73,12 +73,10 @@ function labelBox(label, symbol, { taken, trace, view }) {
       width,
       height: LABEL_HEIGHT,
       level: symbol.level,
-      // The larger the symbol, the less a label at its corner seems to belong to it.
-      remoteness: across && down ? symbol.width / 10 : 0,
     }))
     .filter(box => !taken.some(other => overlap(box, other)))
     .map(box => ({ ...box, hidden: trace.filter(pixel => overlap(box, pixel)).length }))
-    .sort((a, b) => isCutOff(a, view) - isCutOff(b, view) || cost(a) - cost(b))[0];
+    .sort((a, b) => isCutOff(a, view) - isCutOff(b, view) || a.hidden - b.hidden)[0];
 }
 
 const highestFirst = markers => [...markers].sort((a, b) => levelOf(b.look) - levelOf(a.look));
@@ -91,7 +89,7 @@ function fittingMarks(marks, room) {
     const { label } = mark.look;
     const symbol = symbolBox(mark, room.view);
     if (room.taken.some(other => overlap(symbol, other))) return [];
-    const box = label ? labelBox(label, symbol, room) : symbol;
+    const box = label ? labelBox(label, symbol, room, DIRECTIONS) : symbol;
     if (!box || box.hidden > 0) return [];
     room.taken.push(symbol, box);
     return [withSide(mark, box)];

@@ -59,6 +59,8 @@ function linkShape(ends) {
 
 export const passingShapes = ({ trail, link, draft }) =>
   [
+    // Wider than the dots, which would otherwise hide the trail of someone in a pack.
+    trail && { key: 'trail-halo', points: trail, color: faded(accent, 0.5), width: 22 },
     trail && { key: 'trail', points: trail, color: accent, width: 5 },
     link && linkShape(link),
     draft && draftShape(draft),

@@ -15,7 +15,6 @@ const OPTIONS = {
   preferCanvas: true,
   minZoom: MIN_ZOOM,
   maxZoom: MAX_ZOOM,
-  zoomSnap: 0,
   keyboardPanDelta: 40,
   zoomControl: false,
   // Leaflet's own credit takes HTML.
@@ -38,6 +37,7 @@ function LeafletMap({ tileUrl, shapes, dots, markers, ...viewport }) {
       className={tileUrl ? 'map' : 'map map-grid'}
       center={toLatLng(camera, meridian)}
       zoom={camera.zoom}
+      zoomSnap={tileUrl ? 1 : 0}
       {...OPTIONS}
     >
       <Viewport {...viewport} />
@@ -56,7 +56,7 @@ function LeafletMap({ tileUrl, shapes, dots, markers, ...viewport }) {
 
 /** The `Map` device on Leaflet. With no `mapTileUrl` it calls no other host. */
 export function createBrowserMap({ mapTileUrl, mapAttribution }) {
-  return function BrowserMap({ padding, onResize, ...props }) {
+  function BrowserMap({ padding, onResize, ...props }) {
     const { left = 0, bottom = 0 } = padding;
     return (
       <View style={StyleSheet.absoluteFill} onLayout={event => onResize(event.nativeEvent.layout)}>
@@ -68,5 +68,9 @@ export function createBrowserMap({ mapTileUrl, mapAttribution }) {
         )}
       </View>
     );
-  };
+  }
+
+  // Between two zooms tiles are stretched, which blurs them and slows a pan.
+  BrowserMap.hasWholeZooms = Boolean(mapTileUrl);
+  return BrowserMap;
 }

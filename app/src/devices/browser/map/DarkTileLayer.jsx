@@ -36,7 +36,7 @@ const DarkTiles = GridLayer.extend({
 
     const image = new Image();
     image.onload = () => {
-      paintDark(tile.getContext('2d'), image);
+      paintDark(tile.getContext('2d', { alpha: false }), image);
       done(null, tile);
     };
     image.onerror = error => done(error, tile);

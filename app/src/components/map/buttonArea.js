@@ -1,0 +1,32 @@
+import { sizes, space } from '../../theme/index.js';
+import { cameraAround, openingOf, toPixel } from './camera.js';
+import { plainSizeOf } from './layers/symbols.js';
+
+const BREADTH = sizes.touch + space.md;
+const LENGTH = BREADTH + 2 * (sizes.touch + space.sm);
+const CLEARANCE = plainSizeOf('alert') / 2;
+
+/** The bottom right corner that the three buttons take, or null on a map too low for them. */
+export function buttonAreaOf({ height }, { top = 0, bottom = 0 }) {
+  const room = height - top - bottom - space.md;
+  if (room < BREADTH) return null;
+  return room < LENGTH
+    ? { isRow: true, width: LENGTH, height: BREADTH }
+    : { isRow: false, width: BREADTH, height: LENGTH };
+}
+
+/** Fits the points, and gives up room to the buttons only if they would cover one. */
+export function cameraClearOfButtons(points, size, padding) {
+  const camera = cameraAround(points, size, padding);
+  const area = buttonAreaOf(size, padding);
+  if (!area) return camera;
+
+  const opening = openingOf(size, padding);
+  const left = opening.x + opening.width / 2 - area.width - CLEARANCE;
+  const top = opening.y + opening.height / 2 - area.height - CLEARANCE;
+  const pixels = points.map(point => toPixel({ ...camera, ...size }, point));
+  if (!pixels.some(({ x, y }) => x > left && y > top)) return camera;
+
+  const edge = area.isRow ? 'bottom' : 'right';
+  return cameraAround(points, size, { ...padding, [edge]: (padding[edge] ?? 0) + sizes.touch });
+}
