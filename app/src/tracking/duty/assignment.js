@@ -1,7 +1,7 @@
 import { isUnclosed, moveAlert } from '@lanterne/shared/rules';
 
 /** The alert move that each of a responder's calls makes. */
-const MOVES = {
+export const MOVES = {
   acceptAlert: 'accepted',
   markArrived: 'arrived',
   resolveAlert: 'resolved',

@@ -14,7 +14,7 @@ export function createDuty(runtime) {
   const parts = assembleParts(runtime, () => nudge());
   const { memory, layout, outbox, shift, steps, position, feed, checks, orders, announcer } = parts;
   const status = createDerivedValue(() => describeDuty(parts, clock.now()));
-  let wasOnline = true;
+  let wasOnline = null;
 
   /** Brings the screen, the socket, the voice and GPS in line with the duty. Safe to repeat. */
   async function steer() {

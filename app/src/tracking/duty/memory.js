@@ -52,6 +52,9 @@ export function createMemory({ storage, crashReports }, onHeard) {
       else hear({ ...duty, alert: latest(assignment, alert) });
     },
     /** An alert that is no longer theirs is kept, so that a late reply cannot bring it back. */
-    hearAlert: alert => hear({ alert: latest(saved.get().alert, alert) }),
+    hearAlert(reply) {
+      const { alert } = saved.get();
+      if (alert?.id === reply.id) hear({ alert: latest(reply, alert) });
+    },
   };
 }

@@ -24,7 +24,7 @@ function wordsForWay(way) {
   if (!way?.point) return {};
   const { value, unit } = splitDistance(way.metres);
   const distance = t(`inbox.voice.${unit}`, { value });
-  return { context: 'way', distance, direction: t(`inbox.compass.${way.point}`) };
+  return { context: 'way', distance, direction: t(`inbox.compass.${way.point}.spoken`) };
 }
 
 /** A new key for each round, so that it is said again until it is answered. */

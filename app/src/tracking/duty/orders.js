@@ -2,6 +2,7 @@ import { t } from '../../i18n/index.js';
 import { CALL_EVERY_MS } from './messages.js';
 
 const REMINDER_ID = 'duty-reminder';
+const NO_GPS_ID = 'duty-no-gps';
 
 /** What the system goes on doing without the app: GPS, and a reminder of an unanswered call. */
 export function createOrders({ location, notices, clock, crashReports }) {
@@ -13,11 +14,21 @@ export function createOrders({ location, notices, clock, crashReports }) {
     await order().catch(crashReports.report);
   }
 
-  const startGps = ({ name }) =>
-    location.start({
-      notice: { title: t('inbox.on.title'), body: t('inbox.voice.ongoing', { name }) },
-    });
-  const stopGps = () => give('gps', 'off', location.stop);
+  async function startGps({ name }) {
+    const notice = { title: t('inbox.on.title'), body: t('inbox.voice.ongoing', { name }) };
+    try {
+      await location.start({ notice });
+    } catch (error) {
+      // Android can refuse a start to an app out of sight. Opening the app tries again.
+      const [title, body] = [t('inbox.voice.noLocation.title'), t('inbox.voice.noLocation.text')];
+      await notices.show({ id: NO_GPS_ID, title, body, level: 'urgent' });
+      throw error;
+    }
+    await notices.cancel(NO_GPS_ID);
+  }
+
+  const stopGps = () =>
+    give('gps', 'off', () => Promise.all([location.stop(), notices.cancel(NO_GPS_ID)]));
 
   /** Each call puts the reminder off, so it comes only if the app has been kept from calling. */
   const remindOf = ({ key, title, text }) =>

@@ -15,7 +15,8 @@ export function assembleParts(runtime, onNews) {
   const { devices } = runtime;
   const memory = createMemory(devices, (before, after) => steps.followAssignment(before, after));
   const layout = createSavedValue(devices.storage, 'dutyLayout');
-  const onSignedOut = ({ code }) => memory.change({ signedOutBy: code, onDutySince: null });
+  const onSignedOut = ({ code }) =>
+    memory.change({ signedOutBy: code, onDutySince: null, ending: null });
 
   const outbox = createOutbox(runtime, {
     name: 'dutyOutbox',

@@ -28,6 +28,15 @@ export function createSteps({ clock }, { memory, outbox }) {
     memory.change({ ending: { id: key, participant: { bib, name } } });
   }
 
+  const dismissRefusal = id =>
+    memory.change({ refusals: memory.get().refusals.filter(step => step.id !== id) });
+
+  /** The server answers 404 for an alert that is no longer this responder's. */
+  function letGo({ key }) {
+    const assignment = assignmentOf(memory.get());
+    if (keyOf(assignment) === key) memory.hearAlert({ ...assignment, responderId: null });
+  }
+
   return {
     unsent,
     /** `fields` are the `note` and the `outcome`. */
@@ -44,10 +53,14 @@ export function createSteps({ clock }, { memory, outbox }) {
     },
     hearReply(entry, alert) {
       memory.hearAlert(alert);
+      dismissRefusal(entry.id);
       if (isLastStep(entry)) memory.change({ ending: describeStep(entry) });
     },
     hearRefusal(entry, { status, message }) {
       const step = describeStep(entry);
+      // A step can be under way twice, and the server refuses the copy that comes second.
+      if (!unsent().some(({ id }) => id === step.id)) return;
+      if (status === 404) letGo(step);
       // They are rid of the alert, as they asked. A repeat after a lost reply ends here too.
       if (step.route === 'declineAlert' && status === 404 && step.note === '') {
         memory.change({ ending: step });
@@ -55,8 +68,7 @@ export function createSteps({ clock }, { memory, outbox }) {
         memory.change({ refusals: [...refusedNotes(), { ...step, status, message }] });
       }
     },
-    dismissRefusal: id =>
-      memory.change({ refusals: memory.get().refusals.filter(step => step.id !== id) }),
+    dismissRefusal,
     /** Steps wait for the same responder to sign in with a new code, and for nobody else. */
     handTo: responder =>
       outbox.remove(entry => !isStep(entry) || entry.args.about.responderId !== responder?.id),

@@ -1,4 +1,5 @@
 import { bearingDeg, distanceM } from '@lanterne/shared/geo';
+import { formatKm } from '../../i18n/format.js';
 
 const POINTS = ['n', 'ne', 'e', 'se', 's', 'sw', 'w', 'nw'];
 // Any closer, and the error of two phones' GPS would decide the direction.
@@ -8,9 +9,8 @@ const BESIDE_M = 25;
 export function wayTo(alert, position) {
   if (!position || alert.lat === null) return null;
   const metres = distanceM(position, alert);
-  const degrees = bearingDeg(position, alert);
-  const point = POINTS[Math.round(degrees / 45) % POINTS.length];
-  return { metres, degrees, point: metres < BESIDE_M ? null : point };
+  const point = POINTS[Math.round(bearingDeg(position, alert) / 45) % POINTS.length];
+  return { metres, point: metres < BESIDE_M ? null : point };
 }
 
 /** A distance as a figure and its unit apart, for a numeral under a label and for the voice. */
@@ -18,5 +18,5 @@ export function splitDistance(metres) {
   const rounded = Math.round(metres / 10) * 10;
   return rounded < 1000
     ? { value: String(rounded), unit: 'm' }
-    : { value: (metres / 1000).toFixed(1), unit: 'km' };
+    : { value: formatKm(metres), unit: 'km' };
 }

@@ -7,6 +7,7 @@ import { formatAgo, formatTime, joinFacts } from '../../../i18n/format.js';
 import { t } from '../../../i18n/index.js';
 import { stateColors } from '../../../theme/index.js';
 import { Calls } from './Calls.jsx';
+import { Figures } from './Figures.jsx';
 import { MapPage } from './MapPage.jsx';
 import { Person } from './Person.jsx';
 import { PhoneProblems } from './PhoneProblems.jsx';
@@ -89,6 +90,7 @@ export function Assignment({ status, onMenu, onStep }) {
       onMenu={onMenu}
     >
       <Person assignment={assignment} />
+      {assignment.lat !== null && <Figures assignment={assignment} />}
       <Cautions assignment={assignment} event={event} />
       <StepNotices status={status}>
         <Whereabouts assignment={assignment} />

@@ -8,10 +8,18 @@ import { CourseMap } from '../../../components/map/CourseMap.jsx';
 import { Screen } from '../../../components/Screen.jsx';
 import { useRuntime, useSubscribed } from '../../../data/runtimeHooks.js';
 import { t } from '../../../i18n/index.js';
-import { corners, sizes, space } from '../../../theme/index.js';
+import { colors, corners, sizes, space } from '../../../theme/index.js';
 
 const LEAST_MAP_SHARE = 0.32;
 const UNDER_CHIPS = { top: space.section };
+
+function ConnectionChip({ status: { isOffline, unsentSteps } }) {
+  const hasUnsent = unsentSteps.length > 0;
+  if (!isOffline) return hasUnsent && <Chip icon={Send} label={t('inbox.unsent.sending')} />;
+  return (
+    <Chip icon={WifiOff} label={t(hasUnsent ? 'inbox.unsent.waiting' : 'inbox.offline.title')} />
+  );
+}
 
 /**
  * A map over facts that scroll, over a `footer` that stays in sight. The map takes the room that
@@ -20,19 +28,21 @@ const UNDER_CHIPS = { top: space.section };
 export function MapPage({ status, chip, map, footer, onMenu, children }) {
   const layout = useSubscribed(useRuntime().duty.layout);
   const { height, fontScale } = useWindowDimensions();
-  const { position, isOffline, unsentSteps } = status;
 
   return (
     <Screen isFixed tone="dark" maxWidth={sizes.formWidth} footer={footer} style={styles.page}>
       <View style={[styles.map, { minHeight: (height * LEAST_MAP_SHARE) / fontScale }]}>
-        <CourseMap layout={layout} me={position} padding={UNDER_CHIPS} {...map} />
+        <CourseMap
+          layout={layout}
+          me={status.position}
+          hasZoomButtons={false}
+          padding={UNDER_CHIPS}
+          {...map}
+        />
         <View style={styles.bar}>
           <View aria-live="polite" style={styles.chips}>
             <Chip {...chip} />
-            {isOffline && <Chip icon={WifiOff} label={t('inbox.offline.title')} />}
-            {!isOffline && unsentSteps.length > 0 && (
-              <Chip icon={Send} label={t('inbox.unsent.sending')} />
-            )}
+            <ConnectionChip status={status} />
           </View>
           <Button isIconOnly icon={Ellipsis} label={t('inbox.more')} onPress={onMenu} />
         </View>
@@ -45,7 +55,7 @@ export function MapPage({ status, chip, map, footer, onMenu, children }) {
 }
 
 const styles = StyleSheet.create({
-  page: { gap: 0, padding: 0 },
+  page: { gap: 0, padding: 0, paddingBottom: space.xs },
   map: {
     flex: 1,
     margin: space.sm,
@@ -64,6 +74,6 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   chips: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: space.xs, pointerEvents: 'none' },
-  scroller: { flexGrow: 0 },
-  facts: { gap: space.md, padding: space.xl, paddingTop: space.lg, paddingBottom: space.xs },
+  scroller: { flexGrow: 0, borderBottomWidth: 1, borderColor: colors.raised },
+  facts: { gap: space.md, padding: space.xl, paddingVertical: space.md },
 });
