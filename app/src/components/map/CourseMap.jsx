@@ -32,6 +32,7 @@ import { useTouches } from './useTouches.js';
  * - The fit button shows the whole event with its alerts, or `homeTo` (positions) if given.
  * - `padding`: `{ top, right, bottom, left }`, the edges that the screen covers. Fits, buttons and
  *   the scale keep out of them.
+ * - `hasZoomButtons={false}` leaves only the fit button, for a small map that is pinched.
  *
  * What it reports. A thing can be tapped or dragged only while its callback is given.
  * - `onDotPress(id)`, `onAlertPress(id)`, `onResponderPress(id)`, `onZonePress(id)`.
@@ -43,7 +44,16 @@ import { useTouches } from './useTouches.js';
  *   until the returned promise settles, and then goes where `layout` has it.
  * - `onDraftChange(draft)`, after a drag of the draft's point, corner, centre or edge.
  */
-export function CourseMap({ fitTo, fitKey, homeTo, padding = {}, centreLabel, style, ...props }) {
+export function CourseMap({
+  fitTo,
+  fitKey,
+  homeTo,
+  padding = {},
+  hasZoomButtons = true,
+  centreLabel,
+  style,
+  ...props
+}) {
   const { Map } = useDevices();
   const showsPieces = Boolean(props.onPiecePress);
   const course = props.layout?.course;
@@ -57,6 +67,7 @@ export function CourseMap({ fitTo, fitKey, homeTo, padding = {}, centreLabel, st
     hasSubject: Boolean(course) || orWholeEvent(fitTo).length > 0,
     fitKey: JSON.stringify([fitKey, course?.lengthM, course?.points[0]]),
     padding,
+    hasZoomButtons,
     hasWholeZooms: Map.hasWholeZooms,
   });
   const layers = useLayers(props, lens.view, { showsPieces, dotLimit: Map.dotLimit });
@@ -86,6 +97,7 @@ export function CourseMap({ fitTo, fitKey, homeTo, padding = {}, centreLabel, st
           <MapControls
             view={lens.view}
             padding={padding}
+            hasZoomButtons={hasZoomButtons}
             onZoom={lens.zoomBy}
             onFit={() => lens.fit(orWholeEvent(homeTo, props.alerts))}
           />

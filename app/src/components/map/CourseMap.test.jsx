@@ -214,3 +214,9 @@ test('no line is drawn to a position that is not known yet', () => {
 
   expect(screen.queryByTestId('map-link')).toBeNull();
 });
+
+test('a map without zoom buttons keeps its fit button', () => {
+  show({ hasZoomButtons: false });
+
+  expect(screen.getByRole('button')).toHaveAccessibleName('Fit map');
+});

@@ -9,17 +9,21 @@ import { buttonAreaOf } from './buttonArea.js';
 import { ScaleBar } from './ScaleBar.jsx';
 
 /** The scale and the zoom buttons, at the foot of the part of the map that is not covered. */
-export function MapControls({ view, padding, onZoom, onFit }) {
+export function MapControls({ view, padding, hasZoomButtons, onZoom, onFit }) {
   const { right = 0, bottom = 0, left = 0 } = padding;
-  const area = buttonAreaOf(view, padding);
+  const area = buttonAreaOf(view, padding, hasZoomButtons);
   if (!area) return null;
 
   return (
     <View style={[styles.foot, { right, bottom, left }]}>
       <ScaleBar view={view} />
       <View style={[styles.buttons, area.isRow && styles.inRow]}>
-        <Button isIconOnly icon={Plus} label={t('map.zoomIn')} onPress={() => onZoom(1)} />
-        <Button isIconOnly icon={Minus} label={t('map.zoomOut')} onPress={() => onZoom(-1)} />
+        {hasZoomButtons && (
+          <>
+            <Button isIconOnly icon={Plus} label={t('map.zoomIn')} onPress={() => onZoom(1)} />
+            <Button isIconOnly icon={Minus} label={t('map.zoomOut')} onPress={() => onZoom(-1)} />
+          </>
+        )}
         <Button isIconOnly icon={Maximize} label={t('map.fit')} onPress={onFit} />
       </View>
     </View>

@@ -6,19 +6,20 @@ const BREADTH = sizes.touch + space.md;
 const LENGTH = BREADTH + 2 * (sizes.touch + space.sm);
 const CLEARANCE = plainSizeOf('alert') / 2;
 
-/** The bottom right corner that the three buttons take, or null on a map too low for them. */
-export function buttonAreaOf({ height }, { top = 0, bottom = 0 }) {
+/** The bottom right corner that the buttons take, or null on a map too low for them. */
+export function buttonAreaOf({ height }, { top = 0, bottom = 0 }, hasZoomButtons = true) {
   const room = height - top - bottom - space.md;
   if (room < BREADTH) return null;
+  if (!hasZoomButtons) return { isRow: false, width: BREADTH, height: BREADTH };
   return room < LENGTH
     ? { isRow: true, width: LENGTH, height: BREADTH }
     : { isRow: false, width: BREADTH, height: LENGTH };
 }
 
 /** Fits the points, and gives up room to the buttons only if they would cover one. */
-export function cameraClearOfButtons(points, size, padding) {
+export function cameraClearOfButtons(points, size, padding, hasZoomButtons) {
   const camera = cameraAround(points, size, padding);
-  const area = buttonAreaOf(size, padding);
+  const area = buttonAreaOf(size, padding, hasZoomButtons);
   if (!area) return camera;
 
   const opening = openingOf(size, padding);

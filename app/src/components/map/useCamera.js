@@ -11,7 +11,7 @@ const isShowing = (view, camera) =>
  * It fits `subject()` when `fitKey` changes, and keeps those points in sight through changes of
  * size and padding until the user takes over.
  */
-export function useCamera({ subject, hasSubject, fitKey, padding, hasWholeZooms }) {
+export function useCamera({ subject, hasSubject, fitKey, padding, hasWholeZooms, hasZoomButtons }) {
   const [size, setSize] = useState(null);
   const [camera, setCamera] = useState(null);
   const [shown, setShown] = useState(null);
@@ -26,7 +26,7 @@ export function useCamera({ subject, hasSubject, fitKey, padding, hasWholeZooms 
   function fit(points) {
     keptInSight.current = points;
     if (!size) return;
-    const exact = cameraClearOfButtons(points, size, padding);
+    const exact = cameraClearOfButtons(points, size, padding, hasZoomButtons);
     const middle = fromPixel({ ...exact, ...size }, openingOf(size, padding));
     send(hasWholeZooms ? cameraOn(middle, Math.floor(exact.zoom), size, padding) : exact);
   }
