@@ -58,7 +58,7 @@ describe('a minor', () => {
   test('has their confirmation recorded, with the wording they read', async () => {
     const { minor, recordForm, records } = await minorScene(server);
     await recordForm();
-    await minor.consent({ guardianConfirmed: true, wordingVersion: 'app-1' });
-    expect((await records())[0]).toMatchObject({ type: 'confirmed', wordingVersion: 'app-1' });
+    await minor.consent({ guardianConfirmed: true, wordingVersion: 'v1' });
+    expect((await records())[0]).toMatchObject({ type: 'confirmed', wordingVersion: 'v1' });
   });
 });

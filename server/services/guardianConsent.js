@@ -132,7 +132,8 @@ export async function recordImportedConsents(tx, session, eventId, consents) {
   const recordedBy = await actorName(tx, session);
   const at = currentDate(tx);
   const refusals = await listRefusalsOfRemoved(tx.db, eventId);
-  const roster = new Map((await listParticipants(tx.db, eventId)).map(row => [row.id, row]));
+  const rows = refusals.length > 0 ? await listParticipants(tx.db, eventId) : [];
+  const roster = new Map(rows.map(row => [row.id, row]));
 
   const records = consents.map(({ participantId, ...guardian }) => {
     const refusal = refusals.find(each => isAboutChild(each, roster.get(participantId), guardian));

@@ -9,7 +9,7 @@ import { applyDecision, detailsOf } from './guardianConsent.js';
 import { withParticipant } from './watch.js';
 
 // Raise the version when the meaning of pages/guardian/terms.eta changes.
-const SOURCE = { method: 'guardian_link', wordingVersion: 'guardian-page-1' };
+const SOURCE = { method: 'guardian_link', wordingVersion: 'v1' };
 
 const agreement = routes.recordGuardianConsent.body;
 // Saying no takes only a name.

@@ -1,10 +1,11 @@
 import { HOUR_MS } from '@lanterne/shared/constants';
 import { describe, expect, test } from 'vitest';
 import { guardianAt, SAMPLE_GUARDIAN } from '../../dev/guardianLink.js';
+import { createLogger } from '../lib/logger.js';
 import { minorScene, trackedMinorScene } from '../test/minorScenes.js';
 import { useTestServer } from '../test/testServer.js';
 
-const server = useTestServer();
+const server = useTestServer({ log: createLogger('silent') });
 
 async function askedScene(person) {
   const scene = await minorScene(server, person);
@@ -19,7 +20,7 @@ test('agreeing is recorded with the wording that was shown', async () => {
   expect((await records())[0]).toMatchObject({
     type: 'given',
     method: 'guardian_link',
-    wordingVersion: 'guardian-page-1',
+    wordingVersion: 'v1',
     guardian: SAMPLE_GUARDIAN,
   });
 });
@@ -113,4 +114,14 @@ describe.each([
 test('a link that was cut short says what to do', async () => {
   const { link } = await askedScene();
   expect(await guardianAt(link.url.slice(0, -5)).open()).toEqual(pageSaying(404, 'cut short'));
+});
+
+test('a withdrawal that the database could not store says that it may not count', async () => {
+  const { link } = await trackedMinorScene(server);
+  await server.pool.query(
+    'ALTER TABLE consent_records ADD CONSTRAINT broken CHECK (false) NOT VALID',
+  );
+  const page = await link.send('withdraw');
+  await server.pool.query('ALTER TABLE consent_records DROP CONSTRAINT broken');
+  expect(page).toEqual(pageSaying(503, 'may not have been recorded'));
 });

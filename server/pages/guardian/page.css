@@ -16,7 +16,10 @@ body {
   padding: 20px;
   color: var(--ink);
   font:
-    16px/22px system-ui,
+    16px/22px -apple-system,
+    Roboto,
+    'Segoe UI',
+    Arial,
     sans-serif;
   overflow-wrap: anywhere;
 }
@@ -131,7 +134,18 @@ fieldset {
   background: var(--row);
 }
 .rows li {
-  color: var(--slate);
+  display: flex;
+  gap: 12px;
+}
+.rows svg {
+  flex: none;
+  width: 24px;
+  height: 24px;
+  fill: none;
+  stroke: var(--action);
+  stroke-width: 2;
+  stroke-linecap: round;
+  stroke-linejoin: round;
 }
 .rows strong,
 .notice strong {

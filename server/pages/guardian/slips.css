@@ -5,7 +5,7 @@ body {
   margin: 0;
   color: #14161a;
   font:
-    10.5pt/1.4 system-ui,
+    10.5pt/1.4 Arial,
     sans-serif;
   overflow-wrap: anywhere;
 }

@@ -7,7 +7,7 @@ import { GuardianNeeded } from './Consent/GuardianNeeded.jsx';
 
 export function ConsentScreen() {
   const tracking = useRuntime().ride;
-  const { participant, event, ride, alert } = useSubscribed(tracking);
+  const { participant, event, ride, alert, hasConsented } = useSubscribed(tracking);
   const [isReconsidering, setIsReconsidering] = useState(false);
   useNudges(tracking);
   // Signing out empties the ride a moment before the navigator takes this screen away.
@@ -22,7 +22,7 @@ export function ConsentScreen() {
     <ConsentRequest
       participant={participant}
       event={event}
-      mayNeedHelp={Boolean(alert) || ride.distanceM > 0}
+      mayNeedHelp={Boolean(alert) || hasConsented}
       onDeclined={() => setIsReconsidering(false)}
     />
   );

@@ -14,7 +14,7 @@ import { useSignInAdminMutation } from '../../data/signInApi.js';
 import { t } from '../../i18n/index.js';
 import { sizes, space } from '../../theme/index.js';
 import { Brand } from './Brand.jsx';
-import { CoursePoster } from './CoursePoster.jsx';
+import { FrontPoster } from './FrontPoster.jsx';
 
 const WIDEST_PAGE = 1600;
 
@@ -83,7 +83,7 @@ export function OrganizerSignInScreen({ navigation }) {
           {t('signIn.forgotten')}
         </Text>
       </View>
-      {isWide && <CoursePoster />}
+      {isWide && <FrontPoster />}
     </Screen>
   );
 }

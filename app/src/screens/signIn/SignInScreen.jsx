@@ -69,30 +69,41 @@ export function SignInScreen({ navigation, route: { params } }) {
   return (
     <Screen tone="dark" maxWidth={sizes.formWidth} style={styles.page}>
       <Brand tagline={t(`signIn.taglines.${role}`)} style={styles.brand} />
-      <Segmented label={t('signIn.who')} options={ROLES} value={role} onChange={handleRoleChange} />
-      <CodeField form={form} name="eventCode" next={role === 'participant' ? 'bib' : 'staffCode'} />
-      {role === 'participant' ? (
-        <>
-          <SignInField form={form} name="bib" next="name" keyboardType={BIB_KEYBOARD} />
-          <SignInField form={form} name="name" autoCapitalize="words" autoComplete="name" />
-        </>
-      ) : (
-        <CodeField form={form} name="staffCode" />
-      )}
-      <Problem text={problem} code={problemCode} />
-      <View style={styles.actions}>
-        <Button
-          isLarge
-          kind="action"
-          label={t('signIn.submit')}
-          isBusy={form.isBusy}
-          onPress={form.submit}
+      <View style={styles.form}>
+        <Segmented
+          label={t('signIn.who')}
+          options={ROLES}
+          value={role}
+          onChange={handleRoleChange}
         />
-        <Button
-          kind="plain"
-          label={t('signIn.organizer')}
-          onPress={() => navigation.navigate('OrganizerSignIn')}
+        <CodeField
+          form={form}
+          name="eventCode"
+          next={role === 'participant' ? 'bib' : 'staffCode'}
         />
+        {role === 'participant' ? (
+          <>
+            <SignInField form={form} name="bib" next="name" keyboardType={BIB_KEYBOARD} />
+            <SignInField form={form} name="name" autoCapitalize="words" autoComplete="name" />
+          </>
+        ) : (
+          <CodeField form={form} name="staffCode" />
+        )}
+        <Problem text={problem} code={problemCode} />
+        <View style={styles.actions}>
+          <Button
+            isLarge
+            kind="action"
+            label={t('signIn.submit')}
+            isBusy={form.isBusy}
+            onPress={form.submit}
+          />
+          <Button
+            kind="plain"
+            label={t('signIn.organizer')}
+            onPress={() => navigation.navigate('OrganizerSignIn')}
+          />
+        </View>
       </View>
     </Screen>
   );
@@ -101,6 +112,8 @@ export function SignInScreen({ navigation, route: { params } }) {
 const styles = StyleSheet.create({
   page: { justifyContent: 'center', paddingBottom: space.sm },
   brand: { flexGrow: 1, maxHeight: 320, justifyContent: 'center' },
+  // As tall for staff as for participants, so that the toggle stays under the thumb.
+  form: { minHeight: 464, gap: space.lg },
   entry: { fontSize: 18, fontWeight: '700' },
   code: { letterSpacing: 4 },
   actions: { gap: space.sm, marginTop: space.sm },

@@ -51,7 +51,7 @@ export function GuardianSection({ participant, event }) {
             <Button
               isIconOnly
               icon={FilePenLine}
-              label={t('guardian.form.correct')}
+              label={t('guardian.form.again')}
               onPress={() => setTask('form')}
             />
           )}

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '../../../components/Button.jsx';
 import { Confirm } from '../../../components/Confirm.jsx';
 import { Checkbox } from '../../../components/form/Checkbox.jsx';
@@ -8,7 +8,7 @@ import { Notice } from '../../../components/Notice.jsx';
 import { Screen } from '../../../components/Screen.jsx';
 import { useRuntime } from '../../../data/runtimeHooks.js';
 import { t } from '../../../i18n/index.js';
-import { sizes } from '../../../theme/index.js';
+import { sizes, space } from '../../../theme/index.js';
 import { HelpPanel } from '../RideStatus/HelpPanel.jsx';
 import { LocationBlocked } from './LocationBlocked.jsx';
 import { SignOutButton } from './SignOutButton.jsx';
@@ -16,7 +16,10 @@ import { Terms } from './Terms.jsx';
 import { useAgreement } from './useAgreement.js';
 import { WindowCard } from './WindowCard.jsx';
 
-/** `mayNeedHelp` is for someone who meets this screen out on the course, or with an alert open. */
+// In larger text, pinned buttons would leave no room to read what they agree to.
+const LARGEST_PINNED_SCALE = 1.3;
+
+/** `mayNeedHelp` is for someone whose consent ended, perhaps on the course, or who has an alert. */
 export function ConsentRequest({ participant, event, mayNeedHelp, onDeclined }) {
   const { declineConsent } = useRuntime().ride;
   const [isConfirmed, setIsConfirmed] = useState(false);
@@ -25,6 +28,7 @@ export function ConsentRequest({ participant, event, mayNeedHelp, onDeclined }) 
   const { agree, cancel, blockedBy, isBusy, problem } = useAgreement({
     guardianConfirmed: isConfirmed,
   });
+  const isPinned = useWindowDimensions().fontScale <= LARGEST_PINNED_SCALE;
   const mustConfirm = participant.isMinor && !isConfirmed;
 
   if (blockedBy)
@@ -37,7 +41,7 @@ export function ConsentRequest({ participant, event, mayNeedHelp, onDeclined }) 
       />
     );
 
-  const footer = (
+  const answers = (
     <>
       <Notice text={problem} />
       {mustConfirm && isReminded && <Notice color="accent" text={t('consent.confirmFirst')} />}
@@ -51,14 +55,6 @@ export function ConsentRequest({ participant, event, mayNeedHelp, onDeclined }) 
         isBusy={isBusy}
         onPress={mustConfirm ? () => setIsReminded(true) : agree}
       />
-    </>
-  );
-  return (
-    <Screen maxWidth={sizes.formWidth} footer={footer} style={styles.page}>
-      <Heading label={event.name} title={t('consent.title')} />
-      {mayNeedHelp && <HelpPanel />}
-      <WindowCard event={event} />
-      <Terms participant={participant} event={event} />
       <View style={styles.waysOut}>
         <Button
           kind="plain"
@@ -67,6 +63,15 @@ export function ConsentRequest({ participant, event, mayNeedHelp, onDeclined }) 
         />
         <SignOutButton />
       </View>
+    </>
+  );
+  return (
+    <Screen maxWidth={sizes.formWidth} footer={isPinned && answers} style={isPinned && styles.page}>
+      <Heading label={event.name} title={t('consent.title')} />
+      {mayNeedHelp && <HelpPanel />}
+      <WindowCard event={event} />
+      <Terms participant={participant} event={event} />
+      {!isPinned && answers}
       {isDeclining && (
         <Confirm
           title={t('consent.decline.title')}
@@ -86,6 +91,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-evenly',
-    marginTop: 'auto',
+    marginBottom: -space.md,
   },
 });

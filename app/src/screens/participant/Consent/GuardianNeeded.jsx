@@ -1,4 +1,8 @@
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useEffect, useState } from 'react';
 import { CallButton } from '../../../components/CallButton.jsx';
+import { Notice } from '../../../components/Notice.jsx';
+import { useDevices } from '../../../data/runtimeHooks.js';
 import { t } from '../../../i18n/index.js';
 import { NotTracked } from './NotTracked.jsx';
 import { SignOutButton } from './SignOutButton.jsx';
@@ -7,6 +11,10 @@ import { SignOutButton } from './SignOutButton.jsx';
 const REASONS = { given: 'withdrawn', withdrawn: 'withdrawn', refused: 'refused' };
 
 export function GuardianNeeded({ participant, event }) {
+  const { network } = useDevices();
+  const [isOnline, setIsOnline] = useState(true);
+  useEffect(() => network.onChange(setIsOnline), [network]);
+
   const reason = REASONS[participant.guardian?.decision] ?? 'unanswered';
   return (
     <NotTracked
@@ -14,6 +22,9 @@ export function GuardianNeeded({ participant, event }) {
       title={t(`consent.guardianNeeded.${reason}.title`)}
       text={t(`consent.guardianNeeded.${reason}.text`)}
     >
+      {!isOnline && (
+        <Notice color="accent" icon={WifiOff} text={t('consent.guardianNeeded.offline')} />
+      )}
       {Boolean(event.hqPhone) && (
         <CallButton
           isLarge

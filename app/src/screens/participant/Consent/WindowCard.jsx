@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import { Figure } from '../../../components/Figure.jsx';
 import { Text } from '../../../components/Text.jsx';
-import { Tone } from '../../../components/Tone.jsx';
 import { formatDate, formatTime } from '../../../i18n/format.js';
 import { t } from '../../../i18n/index.js';
 import { colors, corners, space, stateColors } from '../../../theme/index.js';
+import { DarkCard } from './DarkCard.jsx';
 
 /** The tracking window, with the time before the start drawn to scale beside the race. */
 export function WindowCard({ event }) {
@@ -12,34 +12,31 @@ export function WindowCard({ event }) {
   const [firstDay, lastDay] = [opensAt, endAt].map(moment => formatDate(moment, event));
 
   return (
-    <Tone name="dark">
-      <View style={styles.card}>
-        <View style={styles.ends}>
-          <Figure label={t('consent.window.from')} value={formatTime(opensAt, event)} />
-          <Figure
-            label={t('consent.window.until')}
-            value={formatTime(endAt, event)}
-            style={styles.last}
-          />
-        </View>
-        <View style={styles.bar}>
-          <View style={[styles.span, styles.lead, { flexGrow: startAt - opensAt }]} />
-          <View style={[styles.span, { flexGrow: endAt - startAt }]} />
-        </View>
-        <View style={styles.ends}>
-          <Text variant="smallStrong">{firstDay}</Text>
-          {lastDay !== firstDay && <Text variant="smallStrong">{lastDay}</Text>}
-        </View>
-        <Text variant="small" color="muted">
-          {t('consent.window.summary', { minutes: event.trackingLeadMin })}
-        </Text>
+    <DarkCard>
+      <View style={styles.ends}>
+        <Figure label={t('consent.window.from')} value={formatTime(opensAt, event)} />
+        <Figure
+          label={t('consent.window.until')}
+          value={formatTime(endAt, event)}
+          style={styles.last}
+        />
       </View>
-    </Tone>
+      <View style={styles.bar}>
+        <View style={[styles.span, styles.lead, { flexGrow: startAt - opensAt }]} />
+        <View style={[styles.span, { flexGrow: endAt - startAt }]} />
+      </View>
+      <View style={styles.ends}>
+        <Text variant="smallStrong">{firstDay}</Text>
+        {lastDay !== firstDay && <Text variant="smallStrong">{lastDay}</Text>}
+      </View>
+      <Text variant="small" color="muted">
+        {t('consent.window.summary', { minutes: event.trackingLeadMin })}
+      </Text>
+    </DarkCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { padding: space.xl, borderRadius: corners.sheet, backgroundColor: colors.panel },
   ends: {
     flexDirection: 'row',
     flexWrap: 'wrap',

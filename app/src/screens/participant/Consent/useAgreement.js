@@ -3,7 +3,7 @@ import { useAttempt } from '../../../components/useAttempt.js';
 import { useRuntime } from '../../../data/runtimeHooks.js';
 
 // Goes on the consent record. Raise it when the meaning of i18n/en/consent.json changes.
-const WORDING_VERSION = 'app-1';
+const WORDING_VERSION = 'v1';
 
 /**
  * `agree()` asks for the permissions and then gives consent, so HQ never counts on a phone that

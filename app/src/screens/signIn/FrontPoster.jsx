@@ -6,11 +6,15 @@ import { colors, corners, space, stateColors } from '../../theme/index.js';
 
 const shares = count => Array.from({ length: count + 1 }, (_, index) => index / count);
 
-/** A road that climbs across the picture in bends, from share 0 to 1. */
-const roadAt = share => [
-  -40 + 790 * share + 62 * Math.sin(share * 17),
-  410 - 350 * share + 58 * Math.sin(share * 17 + 1.1) + 14 * Math.sin(share * 41),
-];
+/** A road that climbs across the picture, swinging from side to side. */
+function windingRoad() {
+  let [x, y] = [-30, 350];
+  return shares(300).map(share => {
+    const heading = -0.36 + 1.15 * Math.sin(share * 19 + 2.4) + 0.45 * Math.sin(share * 47);
+    [x, y] = [x + 4.2 * Math.cos(heading), y + 4.2 * Math.sin(heading)];
+    return [x, y];
+  });
+}
 
 const contour = ([x, y], radius) =>
   shares(72).map(share => {
@@ -20,13 +24,13 @@ const contour = ([x, y], radius) =>
     return [x + 1.3 * reach * Math.cos(angle), y + reach * Math.sin(angle)];
   });
 
-const ROAD = shares(240).map(roadAt).join(' ');
+const ROAD = windingRoad();
 const CONTOURS = shares(11).map(share => contour([190, 130], 30 + 470 * share).join(' '));
-const RIDERS = [0.6, 0.635, 0.7, 0.715, 0.74, 0.79, 0.815, 0.87, 0.93, 0.96, 0.985].map(roadAt);
-const [STOPPED, RESPONDER] = [0.43, 0.3].map(roadAt);
+const RIDERS = [158, 171, 177, 192, 207, 213, 219, 236, 250].map(step => ROAD[step]);
+const [STOPPED, RESPONDER] = [ROAD[126], ROAD[62]];
 
 /** The product in one picture: the field rides on, one rider has stopped, and help is on its way. */
-export function CoursePoster() {
+export function FrontPoster() {
   return (
     <View style={styles.poster}>
       <Svg
@@ -41,7 +45,7 @@ export function CoursePoster() {
           {CONTOURS.map(points => (
             <Polyline key={points} points={points} stroke={colors.raised} opacity={0.6} />
           ))}
-          <Polyline points={ROAD} stroke={colors.white} strokeWidth={4} />
+          <Polyline points={ROAD.join(' ')} stroke={colors.white} strokeWidth={4} />
           <Path
             d={`M${RESPONDER}L${STOPPED}`}
             stroke={stateColors.finished}
