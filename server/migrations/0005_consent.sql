@@ -39,3 +39,6 @@ CREATE INDEX ON guardian_links (participant_id);
 
 -- A request to delete positions that waits for an alert to close.
 ALTER TABLE participants ADD COLUMN is_deletion_asked boolean NOT NULL DEFAULT false;
+
+-- Set once a consent has ended, so that a later one never lets in what a phone recorded before it.
+ALTER TABLE participants ADD COLUMN earliest_fix_at timestamptz;

@@ -15,7 +15,7 @@ const ownRecord = (tx, participant) => ({
 /** Stores `changes` and stops the tracking. HQ and the phone are told. */
 export const endConsent = (tx, participant, changes) =>
   changeParticipant(tx, participant, {
-    changes: { ...changes, consentAt: null },
+    changes: { ...changes, consentAt: null, earliestFixAt: currentDate(tx) },
     input: { type: 'tracking_ended', reason: 'consent_ended' },
   });
 
@@ -47,6 +47,7 @@ export const giveConsent = (ctx, id, { guardianConfirmed, wordingVersion }) =>
       declinedAt: null,
       hasEverConsented: true,
       positionsDeletedAt: null,
+      earliestFixAt: participant.earliestFixAt && currentDate(tx),
     };
     return ownRecord(tx, await changeParticipant(tx, participant, { changes }));
   });
