@@ -45,13 +45,8 @@ export async function press(name, role = 'button') {
   await act(async () => void fireEvent.press(controls.at(-1)));
 }
 
-/**
- * Opens a section of the sample event on an organizer's phone. The backend answers with the given
- * `participants` and `alerts`. The other options are those of createStandIns.
- */
-export async function openSection(section, { participants = [], alerts = [], ...options } = {}) {
-  const standIns = createStandIns(options);
-  const { backend, clock, phone } = standIns;
+/** Has the backend answer an administrator's reads of the sample event. */
+export function answerAsHq({ backend, clock }, { participants = [], alerts = [] }) {
   const event = () => ({
     ...backend.records.event,
     ...backend.records.window,
@@ -69,12 +64,22 @@ export async function openSection(section, { participants = [], alerts = [], ...
   backend.answer('listParticipants', () => participants);
   backend.answer('listAlerts', () => alerts);
   backend.answer('listResponders', () => []);
+}
+
+/**
+ * Opens a section of the sample event on an organizer's phone. The backend answers with the given
+ * `participants` and `alerts`. The other options are those of createStandIns.
+ */
+export async function openSection(section, { participants, alerts, ...options } = {}) {
+  const standIns = createStandIns(options);
+  const { backend, phone } = standIns;
+  answerAsHq(standIns, { participants, alerts });
 
   const { session } = await renderApp(phone);
   await act(() =>
     session.set({ role: 'admin', token: 'stand-in', admin: { email: 'director@example.org' } }),
   );
-  await press(new RegExp(event().name));
+  await press(new RegExp(backend.records.event.name));
   await press(new RegExp(`^${section}($|,)`));
   return standIns;
 }

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { FlatList, Pressable, StyleSheet, View } from 'react-native';
 import { colors, corners, space, tones } from '../../theme/index.js';
 import { cellStyleOf, TableHead } from './TableHead.jsx';
@@ -16,6 +16,11 @@ const layoutOfRow = (_rows, index) => ({ length: ROW_PITCH, offset: ROW_PITCH * 
 export function Table({ label, columns, rows, barOf, hasTallRows, filters, onOpen }) {
   // A scroll bar takes some of the rows' width, and the titles must stay over their columns.
   const [width, setWidth] = useState();
+  const list = useRef(null);
+
+  useEffect(() => {
+    list.current.scrollToOffset({ offset: 0, animated: false });
+  }, [filters.key]);
 
   const drawRow = ({ item: row, index }) => (
     <Pressable
@@ -48,7 +53,7 @@ export function Table({ label, columns, rows, barOf, hasTallRows, filters, onOpe
         style={[styles.head, { width }]}
       />
       <FlatList
-        key={filters.key}
+        ref={list}
         role="rowgroup"
         data={rows}
         renderItem={drawRow}

@@ -13,6 +13,8 @@ import { useEventId } from '../../../navigation/eventId.js';
 import { space } from '../../../theme/index.js';
 
 const MOST_NAMED = 12;
+// The server saves them one by one, and a whole field in one request could outlast its time limit.
+const SAVED_AT_ONCE = 200;
 const USUAL_NOTES = ['reached', 'seen', 'swept', 'absent'];
 const schema = routes.accountFor.body.pick({ note: true });
 
@@ -30,7 +32,14 @@ export function AccountForSheet({ people, onSaved, onClose }) {
     schema,
     defaultValues: { note: '' },
     async onSubmit({ note }) {
-      await accountFor({ id, participantIds: people.map(person => person.id), note }).unwrap();
+      const ids = people.map(person => person.id);
+      for (let from = 0; from < ids.length; from += SAVED_AT_ONCE) {
+        await accountFor({
+          id,
+          participantIds: ids.slice(from, from + SAVED_AT_ONCE),
+          note,
+        }).unwrap();
+      }
       onSaved(people);
       onClose();
     },

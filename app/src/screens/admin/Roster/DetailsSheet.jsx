@@ -8,7 +8,7 @@ import { t } from '../../../i18n/index.js';
 import { space } from '../../../theme/index.js';
 
 /** The form that adds or edits a participant. `notice` stays in sight, above the button. */
-export function DetailsSheet({ form, event, submitLabel, notice, children, ...sheet }) {
+export function DetailsSheet({ form, event, submitLabel, notice, ...sheet }) {
   const age = event.ageOfMajority;
   const hasFieldErrors = Object.keys(form.formState.errors).length > 0;
   const textField = (name, next) => ({
@@ -58,7 +58,6 @@ export function DetailsSheet({ form, event, submitLabel, notice, children, ...sh
           { value: true, label: t('roster.form.minor', { age }) },
         ]}
       />
-      {children}
     </Sheet>
   );
 }

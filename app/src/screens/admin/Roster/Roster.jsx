@@ -65,7 +65,7 @@ export function Roster({ event, participants, alerts }) {
         </RosterList>
       )}
       <ImportOutcome importing={importing} event={event} />
-      {isAdding && <AddSheet event={event} onAdded={open} onClose={() => setIsAdding(false)} />}
+      {isAdding && <AddSheet event={event} onClose={() => setIsAdding(false)} />}
       {opened && (
         <ParticipantSheet
           participant={opened}

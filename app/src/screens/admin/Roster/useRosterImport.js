@@ -3,7 +3,7 @@ import { useAttempt } from '../../../components/useAttempt.js';
 import { usePickedFile } from '../../../components/usePickedFile.js';
 import { useImportRosterMutation } from '../../../data/rosterApi.js';
 
-/** `outcome` is null, or the `file` with the server's `reply`, `isAgeUnknown` or `hasFailed`. */
+/** `outcome` is null, `{ file, reply }`, `{ file, isAgeUnknown }` or, with a `problem`, `{ hasFailed }`. */
 export function useRosterImport(eventId) {
   const pickFile = usePickedFile('importRoster');
   const [importRoster, { isLoading }] = useImportRosterMutation();
@@ -12,31 +12,27 @@ export function useRosterImport(eventId) {
 
   async function send(file, query) {
     try {
-      const reply = await importRoster({ id: eventId, bytes: file.bytes, ...query }).unwrap();
-      setOutcome({ file, reply });
+      return {
+        file,
+        reply: await importRoster({ id: eventId, bytes: file.bytes, ...query }).unwrap(),
+      };
     } catch (error) {
       if (error.code !== 'MINORS_UNKNOWN') throw error;
-      setOutcome({ file, isAgeUnknown: true });
+      return { file, isAgeUnknown: true };
     }
   }
 
-  async function start() {
-    let file = null;
-    const hasWorked = await attempt(async () => {
-      file = await pickFile();
-      if (file) await send(file);
-    });
-    if (!hasWorked) setOutcome({ file, hasFailed: true });
-    else if (!file) setOutcome(null);
+  async function showOutcomeOf(sending) {
+    const hasWorked = await attempt(() => sending.then(setOutcome));
+    if (!hasWorked) setOutcome({ hasFailed: true });
   }
 
   return {
     outcome,
     problem,
     isBusy: isLoading,
-    start,
-    confirmAllAdults: () => send(outcome.file, { allAdults: true }),
-    // The question of age closes after its answer has brought the next outcome.
-    dismiss: () => setOutcome(current => (current === outcome ? null : current)),
+    start: () => showOutcomeOf(pickFile().then(file => file && send(file))),
+    confirmAllAdults: () => showOutcomeOf(send(outcome.file, { allAdults: true })),
+    dismiss: () => setOutcome(null),
   };
 }
