@@ -11,6 +11,8 @@ import { StatusBlock } from './RideStatus/StatusBlock.jsx';
 import { TopBar } from './RideStatus/TopBar.jsx';
 import { useRide } from './RideStatus/useRide.js';
 
+const CUT_OFF_PHASES = ['signed_out', 'no_consent'];
+
 export function RideStatusScreen() {
   const { ride, status } = useRide();
   const [sheet, setSheet] = useState(null);
@@ -24,7 +26,7 @@ export function RideStatusScreen() {
     setSheet(null);
   }
 
-  const isHelpPending = !status.check && status.alert?.isPressing;
+  const hasReasonToCall = status.alert?.isPressing || CUT_OFF_PHASES.includes(status.phase);
   return (
     <Screen
       isFixed
@@ -34,8 +36,8 @@ export function RideStatusScreen() {
     >
       <TopBar status={status} onOpen={setSheet} />
       <StatusBlock status={status} onOpen={setSheet} />
-      {isHelpPending || status.signedOutBy ? (
-        <Calls event={status.event} />
+      {hasReasonToCall && !status.check ? (
+        <Calls event={status.event} kind={status.answer === 'ok' ? 'soft' : 'strong'} />
       ) : (
         <Facts status={status} />
       )}

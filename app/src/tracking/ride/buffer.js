@@ -50,6 +50,10 @@ export function createBuffer({ storage, crashReports }) {
     },
     dropThrough: seq => drop(fixes.filter(fix => fix.seq <= seq).length),
     clear: () => drop(fixes.length),
+    /** The server is ahead of the saved count after a spell with a full disk. */
+    skipTo(seq) {
+      nextSeq = Math.max(nextSeq, seq);
+    },
     restartAt(seq) {
       nextSeq = seq;
       drop(fixes.length);

@@ -7,7 +7,7 @@ import { unconfirmedEdge } from './window.js';
 const OWN_RECORDS = ['event', 'participants'];
 
 /** Keeps the memory current by socket, by push and by asking. Upload replies do the rest. */
-export function createFeed(runtime, { memory, caller, phase, onNews }) {
+export function createFeed(runtime, { memory, caller, buffer, phase, onNews }) {
   const { devices, clock } = runtime;
   let isLive = false;
   // Counted, so that a reply cannot settle a doubt that arose while it was on its way.
@@ -30,7 +30,8 @@ export function createFeed(runtime, { memory, caller, phase, onNews }) {
     const snapshot = await call('getRide');
     if (!snapshot) return false;
     memory.change({ participant: snapshot.participant, event: snapshot.event });
-    settledDoubts = doubtsBefore;
+    buffer.skipTo(snapshot.nextSeq);
+    settledDoubts = Math.max(settledDoubts, doubtsBefore);
     return true;
   }
 

@@ -7,6 +7,8 @@ import { isLow } from './recorder.js';
 const RECHARGED_LEVEL = 0.25;
 /** The stop check's words, by the time left. */
 const ROUNDS = [
+  // By now a phone with a connection has heard of the alert.
+  { underMs: -20 * SECOND_MS, words: 'checkOverdue' },
   { underMs: 15 * SECOND_MS, words: 'checkLast' },
   { underMs: 30 * SECOND_MS, words: 'checkAgain' },
   { underMs: Infinity, words: 'check' },

@@ -9,6 +9,7 @@ import { createReadiness } from './readiness.js';
 import { createRecorder } from './recorder.js';
 import { createRequests } from './requests.js';
 import { createUploader } from './uploader.js';
+import { createWatchdog } from './watchdog.js';
 import { phaseOf } from './window.js';
 
 /** The parts of a participant's tracking, and when each may work. `onNews` runs them again. */
@@ -24,7 +25,7 @@ export function assembleParts(runtime, onNews) {
   }
   const isIn = (...phases) => phases.includes(phase());
 
-  const feed = createFeed(runtime, { memory, caller, phase, onNews });
+  const feed = createFeed(runtime, { memory, caller, buffer, phase, onNews });
   const readiness = createReadiness(runtime, {
     memory,
     caller,
@@ -58,6 +59,7 @@ export function assembleParts(runtime, onNews) {
     requests,
     install: createInstall(runtime.devices),
     gps: createGps(runtime),
+    watchdog: createWatchdog(runtime.devices),
     announcer: createAnnouncer(runtime, 'rideSaid'),
   };
 }

@@ -3,20 +3,13 @@ import {
   FIX_EVERY_MS,
   LOW_BATTERY_FIX_EVERY_MS,
   LOW_BATTERY_LEVEL,
-  SECOND_MS,
   WORST_ACCURACY_M,
 } from '@lanterne/shared/constants';
 import { distanceM } from '@lanterne/shared/geo';
+import { createGapFiller, GPS_LOST_AFTER_MS, isUsable } from '../readings.js';
 import { isInside } from './window.js';
 
-const QUIET_MS = 20 * SECOND_MS;
-const GPS_LOST_AFTER_MS = 45 * SECOND_MS;
-
 export const isLow = battery => battery !== null && battery < LOW_BATTERY_LEVEL;
-
-// A receiver with no position yet reports 0, 0.
-const isUsable = ({ lat, lon, accuracyM }) =>
-  accuracyM !== null && accuracyM <= WORST_ACCURACY_M && !(lat === 0 && lon === 0);
 
 function isDue(last, reading) {
   if (!last) return true;
@@ -25,7 +18,7 @@ function isDue(last, reading) {
   return sinceMs >= FIX_EVERY_MS || distanceM(last, reading) >= FIX_EVERY_M;
 }
 
-const NOTHING_HEARD = { heardAt: null, battery: null, newest: null, recorded: null };
+const NOTHING_HEARD = { battery: null, newest: null, recorded: null };
 
 /** Thins the GPS's readings into fixes, and takes none from outside the window. */
 export function createRecorder({ devices, clock }, { memory, buffer, mayRecord }) {
@@ -36,9 +29,10 @@ export function createRecorder({ devices, clock }, { memory, buffer, mayRecord }
 
   async function hear(reading) {
     if (!mayRecord()) return;
-    last = { ...last, heardAt: devices.clock.now(), battery: reading.battery ?? last.battery };
+    gaps.heard();
+    last = { ...last, battery: reading.battery ?? last.battery };
     const isInWindow = isInside(memory.get().ride.window, clock.fromDevice(reading.at));
-    if (!isInWindow || !isUsable(reading)) return;
+    if (!isInWindow || !isUsable(reading, WORST_ACCURACY_M)) return;
 
     last.newest = reading;
     if (!isDue(last.recorded, reading)) return;
@@ -47,18 +41,11 @@ export function createRecorder({ devices, clock }, { memory, buffer, mayRecord }
     await buffer.add({ t: timeOf(reading), lat, lon, accuracyM, speedMps, battery });
   }
 
-  /** A still iPhone may stop giving readings, and a still phone is the one that must be heard. */
-  async function fillGap() {
-    last = { ...last, heardAt: last.heardAt ?? devices.clock.now() };
-    if (since(last.heardAt) < QUIET_MS) return;
-    last.heardAt = devices.clock.now();
-    const reading = await devices.location.current();
-    if (reading) await hear(reading);
-  }
+  const gaps = createGapFiller(devices, hear);
 
   return {
     hear,
-    fillGap,
+    fillGap: gaps.fill,
     hasGps: () => last.newest !== null && since(last.newest.at) < GPS_LOST_AFTER_MS,
     battery: () => last.battery,
     /** The newest position from inside the window as `{ lat, lon, t }`, if there is one. */
@@ -68,6 +55,7 @@ export function createRecorder({ devices, clock }, { memory, buffer, mayRecord }
     },
     clear() {
       last = NOTHING_HEARD;
+      gaps.clear();
     },
   };
 }

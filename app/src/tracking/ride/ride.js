@@ -1,3 +1,4 @@
+import { t } from '../../i18n/index.js';
 import { assembleParts } from './parts.js';
 import { followSession } from './session.js';
 import { createStatus } from './status.js';
@@ -40,7 +41,7 @@ export function createRide(runtime) {
   function takeUpSession() {
     followSession(parts, session.get());
     status.update();
-    if (memory.get()) install.registerForPush();
+    install.registerForPush(session.get());
     wake().catch(devices.crashReports.report);
   }
 
@@ -119,7 +120,7 @@ export function createRide(runtime) {
     declineConsent: ask(() => caller.insist('declineConsent', own())),
     refresh: ask(feed.refresh),
     mend: ask(readiness.mend),
-    testVoice: press(readiness.testVoice),
+    testVoice: press(() => readiness.testVoice(t('voice.test'))),
     signOut: () => Promise.all([runtime.signOut(), outbox.clear()]),
   };
 }

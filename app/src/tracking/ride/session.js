@@ -19,6 +19,7 @@ export function followSession(parts, session) {
   } else {
     // A responder's own tracking has the GPS.
     if (session?.role !== 'responder') gps.stop();
+    parts.watchdog.cancel();
     buffer.clear();
     memory.clear();
   }

@@ -122,6 +122,14 @@ test("a sign-in goes on from the server's count of fixes", async () => {
   expect(backend.records.fixes.at(-1).seq).toBe(701);
 });
 
+test('a count that a full disk failed to save is caught up after a restart', async () => {
+  const { backend, restart, stand } = await createRidingPocket();
+  backend.records.fixes.push({ seq: 700 });
+  await restart();
+  await stand(SECOND_MS);
+  expect(backend.records.fixes.at(-1).seq).toBe(701);
+});
+
 test("a responder's GPS is left alone", async () => {
   const { phone, runtime, ride, after, restart } = await createPocket();
   await after(ride.signOut);

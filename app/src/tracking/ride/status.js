@@ -1,4 +1,5 @@
 // The one account of the ride that the screen shows and the voice reads from.
+import { createDerivedValue } from '../../data/derivedValue.js';
 import { promptIdOf } from './requests.js';
 
 const NO_RIDE = { needsConsent: false, participant: null, event: null, ride: null };
@@ -82,24 +83,8 @@ const gatherFacts = ({ memory, phase, requests, feed, readiness, recorder, uploa
   readiness: readiness.list(),
 });
 
-/** `get` gives the same object until `update` finds something changed. */
-export function createStatus(parts) {
-  const listeners = new Set();
-  let current = NO_RIDE;
-
-  return {
-    get: () => current,
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
-    update() {
-      const next = parts.memory.get() ? describeRide(gatherFacts(parts)) : NO_RIDE;
-      if (JSON.stringify(next) !== JSON.stringify(current)) {
-        current = next;
-        listeners.forEach(listener => listener());
-      }
-      return current;
-    },
-  };
-}
+export const createStatus = parts =>
+  createDerivedValue(
+    () => (parts.memory.get() ? describeRide(gatherFacts(parts)) : NO_RIDE),
+    NO_RIDE,
+  );

@@ -13,7 +13,7 @@ function forgetPositions({ buffer, recorder, uploader }, { phase, ride }, now) {
 
 /** Brings the socket, the voice, GPS and the buffer in line with the ride. Safe to repeat. */
 export async function steer(parts, status, clock) {
-  const { memory, feed, announcer, gps } = parts;
+  const { memory, feed, announcer, gps, watchdog } = parts;
   if (!memory.get()) return;
   feed.follow();
 
@@ -21,10 +21,12 @@ export async function steer(parts, status, clock) {
   const current = status.update();
   const { phase, signal } = current;
   const isEndInDoubt = phase === 'ended' && signal.isCheckingWindow;
+  const isTracking = phase === 'open' && signal.isLocationAllowed !== false;
   await Promise.all([
     // First, because a phone may not speak from the background once GPS is off.
     announcer.announce(messagesFor(current, now, announcer.lastKey)),
     !isEndInDoubt && gps.follow({ ...current, isAllowed: signal.isLocationAllowed }),
+    isTracking ? watchdog.postpone(Date.parse(current.event.endAt) - now) : watchdog.cancel(),
     phase !== 'open' && forgetPositions(parts, current, now),
   ]);
   status.update();

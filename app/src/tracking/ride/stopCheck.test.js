@@ -69,6 +69,13 @@ test('unanswered, it grows more insistent and then says that HQ is alerted', asy
   ]);
 });
 
+test('past its deadline with no connection, it says that HQ may have been alerted', async () => {
+  const { setNetwork, stand, heard } = await createAskedPocket();
+  await setNetwork('offline');
+  await stand(80 * SECOND_MS);
+  expect(heard().at(-1)).toMatch(/^The safety team may have been alerted/);
+});
+
 test('the button on its notice answers it', async () => {
   const { backend, phone, after, heard } = await createAskedPocket();
   await after(() => phone.notices.press(phone.notices.history.at(-1)));

@@ -3,17 +3,27 @@ import { CallButton } from '../../../components/CallButton.jsx';
 import { t } from '../../../i18n/index.js';
 import { space } from '../../../theme/index.js';
 
+const LONGEST_SHOWN_NUMBER = 5;
+
 /** A voice call can get through where data does not. */
-export function Calls({ event: { hqPhone, emergencyPhone } }) {
+export function Calls({ event: { hqPhone, emergencyPhone }, kind = 'strong' }) {
+  const emergency = emergencyPhone.length > LONGEST_SHOWN_NUMBER ? 'callEmergency' : 'callNumber';
   const calls = [
     { phone: hqPhone, label: t('ride.callHq') },
-    { phone: emergencyPhone, label: t('ride.callNumber', { number: emergencyPhone }) },
+    { phone: emergencyPhone, label: t(`ride.${emergency}`, { number: emergencyPhone }) },
   ].filter(({ phone }) => phone);
 
   return (
     <View style={styles.calls}>
       {calls.map(call => (
-        <CallButton key={call.label} isLarge kind="strong" style={styles.call} {...call} />
+        <CallButton
+          key={call.label}
+          isLarge
+          kind={kind}
+          maxFontSizeMultiplier={1.2}
+          style={styles.call}
+          {...call}
+        />
       ))}
     </View>
   );

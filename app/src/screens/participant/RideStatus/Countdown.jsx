@@ -1,4 +1,4 @@
-import { HOUR_MS, SECOND_MS } from '@lanterne/shared/constants';
+import { SECOND_MS } from '@lanterne/shared/constants';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../../components/Text.jsx';
 import { useNow } from '../../../data/runtimeHooks.js';
@@ -13,7 +13,7 @@ function TimeLeft({ name, until, isSmall, ...words }) {
   return (
     <View accessible role="timer" style={styles.line}>
       <Text variant={isSmall ? 'title' : 'figure'} maxFontSizeMultiplier={1.2} style={tabular}>
-        {leftMs < HOUR_MS ? formatTimer(leftMs) : formatDuration(leftMs)}
+        {name === 'check' ? formatTimer(leftMs) : formatDuration(leftMs)}
       </Text>
       <Text color="muted" style={styles.words} {...words}>
         {t(`ride.countdown.${isOverdue ? 'overdue' : name}`)}

@@ -16,7 +16,12 @@ function Stage({ status }) {
   const { icon, textColor, title, text } = headlineOf(status);
   return (
     <>
-      <Notice icon={icon} color={textColor} title={title} text={text} />
+      <Notice
+        icon={icon}
+        color={textColor}
+        title={title}
+        text={[text, warningOf(status)].join(' ')}
+      />
       <Calls event={status.event} />
     </>
   );

@@ -5,7 +5,7 @@ import { t } from '../../../i18n/index.js';
 import { bigButton, BigLabel } from './BigLabel.jsx';
 
 /** Without `onPress` it only keeps its place: a pocket must not answer for a rider who is down. */
-export function OkButton({ hint, onPress }) {
+export function OkButton({ hint, isQuiet, onPress }) {
   const tone = useTone();
   const shared = { testID: 'ok-button', 'aria-label': t('ride.ok') };
 
@@ -26,10 +26,10 @@ export function OkButton({ hint, onPress }) {
     <Tappable
       accessibilityHint={hint}
       onPress={onPress}
-      style={[bigButton, { backgroundColor: tone.text }]}
+      style={[bigButton, { backgroundColor: isQuiet ? tone.raised : tone.text }]}
       {...shared}
     >
-      <BigLabel label={t('ride.ok')} hint={hint} color={tone.inverse} />
+      <BigLabel label={t('ride.ok')} hint={hint} color={isQuiet ? tone.text : tone.inverse} />
     </Tappable>
   );
 }

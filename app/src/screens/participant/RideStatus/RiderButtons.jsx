@@ -18,12 +18,16 @@ function UpperButton({ status, onOpen }) {
 
   if (status.answer === 'ok') return <OkButton onPress={handleOk} />;
   if (status.answer === 'mistake') {
-    return <OkButton hint={t('ride.mistake.label')} onPress={() => onOpen('mistake')} />;
+    return <OkButton isQuiet hint={t('ride.mistake.label')} onPress={() => onOpen('mistake')} />;
   }
   if (!DONE_STATES.includes(status.phase)) return <OkButton />;
   return (
     <View style={styles.farewell}>
-      <Button label={t('common.signOut')} onPress={() => onOpen('signOut')} />
+      <Button
+        maxFontSizeMultiplier={1.5}
+        label={t('common.signOut')}
+        onPress={() => onOpen('signOut')}
+      />
       <DeleteRouteButton />
     </View>
   );

@@ -2,7 +2,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from '../../../components/Text.jsx';
 import { useTone } from '../../../components/Tone.jsx';
 import { useDevices } from '../../../data/runtimeHooks.js';
-import { corners, space } from '../../../theme/index.js';
+import { corners, space, textStyles } from '../../../theme/index.js';
 import { Countdown } from './Countdown.jsx';
 import { headlineOf } from './headline.js';
 import { Remedy } from './Remedy.jsx';
@@ -12,13 +12,20 @@ import { warningOf } from './warnings.js';
 // The screen never scrolls, so on a small phone or with large text the status gives way in steps.
 // `mostZoom` is how far the smaller words follow the phone's text size.
 const STEPS = [
-  { title: 'status', icon: 56, words: 'lead', mostZoom: 1.6 },
-  { title: 'status', icon: 36, words: 'body', mostZoom: 1.6 },
-  { title: 'figure', icon: 36, words: 'lead', mostZoom: 1.5, isInline: true },
-  { title: 'figure', icon: 36, words: 'body', mostZoom: 1.3, isInline: true },
-  { title: 'title', icon: 28, words: 'body', mostZoom: 1.15, isInline: true },
-  { title: 'title', icon: 28, words: 'small', mostZoom: 1, isInline: true },
+  { title: 56, icon: 56, words: 'lead', mostZoom: 1.6 },
+  { title: 52, icon: 40, words: 'body', mostZoom: 1.6 },
+  { title: 42, icon: 36, words: 'body', mostZoom: 1.6, isSmall: true },
+  { title: 34, icon: 36, words: 'body', mostZoom: 1.6, isSmall: true, isInline: true },
+  { title: 34, icon: 36, words: 'body', mostZoom: 1.3, isSmall: true, isInline: true },
+  { title: 26, icon: 28, words: 'body', mostZoom: 1.15, isSmall: true, isInline: true },
+  { title: 24, icon: 24, words: 'small', mostZoom: 1, isSmall: true, isInline: true },
 ];
+
+function titleStyle(fontSize) {
+  const share = fontSize / textStyles.status.fontSize;
+  const { lineHeight, letterSpacing } = textStyles.status;
+  return { fontSize, lineHeight: lineHeight * share, letterSpacing: letterSpacing * share };
+}
 
 export function StatusBlock({ status, onOpen }) {
   const tone = useTone();
@@ -33,16 +40,21 @@ export function StatusBlock({ status, onOpen }) {
 
   return (
     <View onLayout={fit.onAreaLayout} style={styles.area}>
-      <View key={fit.tryKey} onLayout={fit.onContentLayout} style={styles.content}>
-        <View style={step.isInline ? styles.inline : styles.content}>
+      <View key={fit.tryKey} onLayout={fit.onContentLayout} style={[styles.stack, styles.centred]}>
+        <View style={step.isInline ? styles.inline : styles.stack}>
           <Icon aria-hidden size={step.icon} color={tone[isInDoubt ? 'signal' : textColor]} />
-          <Text role="heading" variant={step.title} maxFontSizeMultiplier={1} style={styles.title}>
+          <Text
+            role="heading"
+            variant="status"
+            maxFontSizeMultiplier={1}
+            style={[styles.title, titleStyle(step.title)]}
+          >
             {title}
           </Text>
         </View>
         {!isInDoubt && (
           <View>
-            <Countdown name={name} status={status} isSmall={step.isInline} {...words} />
+            <Countdown name={name} status={status} isSmall={step.isSmall} {...words} />
             <Text color="muted" {...words}>
               {text}
             </Text>
@@ -62,8 +74,10 @@ export function StatusBlock({ status, onOpen }) {
 }
 
 const styles = StyleSheet.create({
-  area: { flex: 1, justifyContent: 'center', overflow: 'hidden' },
-  content: { gap: space.sm },
+  area: { flex: 1, overflow: 'hidden' },
+  // Unlike centring by the parent, this never pushes the title out of the top.
+  centred: { marginVertical: 'auto' },
+  stack: { gap: space.sm },
   inline: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   title: { flexShrink: 1 },
   warning: { paddingHorizontal: space.md, paddingVertical: space.sm, borderRadius: corners.input },

@@ -2,6 +2,8 @@ import { t } from '../../../i18n/index.js';
 
 function aboutSignal({ phase, signal, alert, check }) {
   const isTracking = phase === 'open' && signal.isLocationAllowed !== false;
+  // With GPS off, the system soon stops running an app that is out of sight.
+  if (!isTracking && alert?.stage === 'unsent') return t('ride.warning.keepOpen');
   // The headline says so itself, unless something more pressing has taken its place.
   if (!isTracking) return (check || alert?.isPressing) && t('ride.warning.trackingOff');
   if (signal.connection === 'failing' || signal.connection === 'lost') {
