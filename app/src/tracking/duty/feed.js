@@ -1,9 +1,11 @@
 import { socketMessages } from '@lanterne/shared/api';
-import { FIX_EVERY_MS, MINUTE_MS, SECOND_MS } from '@lanterne/shared/constants';
+import { MINUTE_MS, SECOND_MS } from '@lanterne/shared/constants';
 import { createLiveSocket } from '../../data/liveSocket.js';
 import { createPacer } from '../pacer.js';
 import { assignmentOf } from './assignment.js';
 
+// With the socket down, this is how long an assignment can take to arrive.
+const REPORT_EVERY_MS = 5 * SECOND_MS;
 const SLOW_REPLY_MS = 10 * SECOND_MS;
 // The socket tells of a change at once. This is for one that was made while it was down.
 const LAYOUT_EVERY_MS = 15 * MINUTE_MS;
@@ -49,7 +51,7 @@ export function createFeed(runtime, { memory, shift, position, layout, onSignedO
 
   const every = (ms, send) =>
     createPacer(devices.clock, { restMs: () => (isListening() ? ms : null), send });
-  const reports = every(FIX_EVERY_MS, report);
+  const reports = every(REPORT_EVERY_MS, report);
   const layouts = every(LAYOUT_EVERY_MS, fetchLayout);
 
   const socket = createLiveSocket(runtime, {

@@ -12,13 +12,13 @@ jest.useFakeTimers();
 const positionsAt = backend => backend.bodiesOf('reportPosition');
 
 describe('positions', () => {
-  test('the first goes at once, and then one every 10 s though the responder stands still', async () => {
+  test('the first goes at once, and then one every 5 s though the responder stands still', async () => {
     const { backend, clock, setNetwork, wait } = await responderOnDuty();
     await setNetwork('no_socket');
     const from = clock.now();
-    await wait(25 * SECOND_MS);
+    await wait(12 * SECOND_MS);
     expect(positionsAt(backend)).toEqual(
-      [0, 10, 20].map(seconds => ({ ...POST, t: iso(from + seconds * SECOND_MS) })),
+      [0, 5, 10].map(seconds => ({ ...POST, t: iso(from + seconds * SECOND_MS) })),
     );
   });
 
