@@ -1,8 +1,25 @@
 import { randomUUID } from 'node:crypto';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { iso, sampleRecords } from '../../dev/standIns/records.js';
+import { iso, SAMPLE_START, sampleRecords } from '../../dev/standIns/records.js';
 import { renderApp } from './renderApp.jsx';
 import { createStandIns } from './standIns.js';
+
+export const ORGANIZER = { id: randomUUID(), email: 'director@example.org' };
+
+/** The sample event as its organizer sees it: 4 May 2031 in Seoul, from 07:00 to 15:00. */
+export const sampleEvent = changes => ({
+  ...sampleRecords().event,
+  ...sampleRecords().window,
+  status: 'draft',
+  version: 1,
+  laps: 1,
+  ageOfMajority: 18,
+  smsTemplate: null,
+  serverTime: iso(SAMPLE_START),
+  participantCount: 0,
+  unclosedAlertCount: 0,
+  ...changes,
+});
 
 /** Someone just put on the sample event's roster, as HQ sees them. */
 export const sampleEntrant = changes => ({
@@ -47,23 +64,24 @@ export async function press(name, role = 'button') {
 
 /** Has the backend answer an administrator's reads of the sample event. */
 export function answerAsHq({ backend, clock }, { participants = [], alerts = [] }) {
-  const event = () => ({
-    ...backend.records.event,
-    ...backend.records.window,
-    status: 'live',
-    version: 1,
-    laps: 1,
-    ageOfMajority: 18,
-    smsTemplate: null,
-    serverTime: iso(clock.now()),
-    participantCount: participants.length,
-    unclosedAlertCount: 0,
-  });
+  const event = () =>
+    sampleEvent({
+      ...backend.records.event,
+      ...backend.records.window,
+      status: 'live',
+      serverTime: iso(clock.now()),
+      participantCount: participants.length,
+    });
   backend.answer('listEvents', () => [event()]);
   backend.answer('getEvent', event);
   backend.answer('listParticipants', () => participants);
   backend.answer('listAlerts', () => alerts);
   backend.answer('listResponders', () => []);
+}
+
+export async function openAsOrganizer(phone) {
+  const { session } = await renderApp(phone);
+  await act(() => session.set({ role: 'admin', token: 'stand-in', admin: ORGANIZER }));
 }
 
 /**
@@ -75,10 +93,7 @@ export async function openSection(section, { participants, alerts, ...options } 
   const { backend, phone } = standIns;
   answerAsHq(standIns, { participants, alerts });
 
-  const { session } = await renderApp(phone);
-  await act(() =>
-    session.set({ role: 'admin', token: 'stand-in', admin: { email: 'director@example.org' } }),
-  );
+  await openAsOrganizer(phone);
   await press(new RegExp(backend.records.event.name));
   await press(new RegExp(`^${section}($|,)`));
   return standIns;
