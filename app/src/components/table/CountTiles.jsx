@@ -42,6 +42,7 @@ export function CountTiles({ total, tiles, value, onChange }) {
 
   return (
     <ScrollView
+      ref={strip}
       horizontal
       role="radiogroup"
       aria-label={t('roster.filters.show')}

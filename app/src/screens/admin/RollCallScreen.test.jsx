@@ -71,6 +71,12 @@ describe('the start board', () => {
     expect(rowOf(yuna)).toHaveTextContent(/Notifications off/);
   });
 
+  it('does not count a phone without location as covered', async () => {
+    await openAt(SAMPLE_START - HOUR_MS, [{ ...yuna, phoneProblems: ['location'] }]);
+
+    expect(await heading('1 will not be covered')).toBeVisible();
+  });
+
   it('counts one group at a time', async () => {
     await openAt(BEFORE_THE_GUN, [consented(), yuna]);
 
@@ -136,6 +142,20 @@ describe('after the end', () => {
     expect(backend.bodiesOf('accountFor')).toEqual([
       { participantIds: [ana.id, yuna.id], note: 'Picked up by the sweep' },
     ]);
+  });
+
+  it('sends every one of a large selection', async () => {
+    const field = Array.from({ length: 450 }, () => consented());
+    const { backend } = await openAt(END, field);
+    backend.answer('accountFor', () => []);
+
+    await press('Select the 450 unaccounted for', 'checkbox');
+    await press('Account for 450');
+    await press('Seen at the finish');
+    await press('Mark as accounted for');
+
+    const sent = backend.bodiesOf('accountFor').flatMap(body => body.participantIds);
+    expect(sent).toEqual(field.map(({ id }) => id));
   });
 
   it('clears nobody without a note', async () => {

@@ -3,7 +3,7 @@ import { bibColumn, nameColumn } from '../../../components/table/personColumns.j
 import { joinFacts } from '../../../i18n/format.js';
 import { t } from '../../../i18n/index.js';
 
-const MOST_LINES = 3;
+const MOST_LINES = 8;
 
 const column = (key, rest) => ({
   key,

@@ -4,7 +4,7 @@ import { Tappable } from '../../../components/Tappable.jsx';
 import { Text } from '../../../components/Text.jsx';
 import { t } from '../../../i18n/index.js';
 import { corners, sizes, space, stateColors, tabular } from '../../../theme/index.js';
-import { UNCOVERED } from './categories.js';
+import { isUncovered } from './categories.js';
 
 function tallyGroups({ participants, event }, now) {
   const tallies = new Map();
@@ -13,7 +13,7 @@ function tallyGroups({ participants, event }, now) {
     if (!person.group || category === 'done') continue;
     const tally = tallies.get(person.group) ?? { id: person.group, covered: 0, total: 0 };
     tally.total += 1;
-    if (!UNCOVERED.includes(category)) tally.covered += 1;
+    if (!isUncovered(person, category)) tally.covered += 1;
     tallies.set(person.group, tally);
   }
   return [...tallies.keys()].sort().map(group => tallies.get(group));

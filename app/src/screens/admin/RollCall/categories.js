@@ -27,7 +27,12 @@ export const ROLL_CALL = {
   withdrawn: QUIET,
 };
 
-export const UNCOVERED = ['not_signed_in', 'consent_missing', 'silent'];
+const UNCOVERED = ['not_signed_in', 'consent_missing', 'silent'];
+
+/** Other problems weaken a phone's cover. Without location it has none. */
+export const isUncovered = (person, category) =>
+  UNCOVERED.includes(category) ||
+  (category === 'phone_problem' && person.phoneProblems.includes('location'));
 
 /** Standings that must not pass for a plain green "On course". */
 export const TROUBLES = ['stopped', 'alerting', 'signal_lost', 'untracked'];

@@ -7,7 +7,7 @@ import {
 } from '@lanterne/shared/rules';
 import { formatDayAndTime, formatDuration, formatTime } from '../../../i18n/format.js';
 import { t } from '../../../i18n/index.js';
-import { ROLL_CALL, sortInto, START_BOARD, UNCOVERED } from './categories.js';
+import { isUncovered, ROLL_CALL, sortInto, START_BOARD } from './categories.js';
 
 const say = (key, values) => t(`rollCall.verdict.${key}`, values);
 const sayIfAny = (key, count) => count > 0 && say(key, { count });
@@ -19,10 +19,10 @@ const sayWhen = (key, moment, event, now) =>
 export function startBoardVerdict({ participants, event }, now) {
   if (now >= Date.parse(event.endAt)) return { color: 'accent', title: say('trackingOver') };
 
-  const sorted = sortInto(START_BOARD, participants, person =>
-    startBoardCategoryOf(person, event, now),
-  );
-  const count = UNCOVERED.flatMap(category => sorted[category]).length;
+  const categoryOf = person => startBoardCategoryOf(person, event, now);
+  const others = participants.filter(person => !isUncovered(person, categoryOf(person)));
+  const count = participants.length - others.length;
+  const sorted = sortInto(START_BOARD, others, categoryOf);
   const doubtful = sorted.phone_problem.length + sorted.low_battery.length;
   const isOpen = now >= Date.parse(event.opensAt);
   const hasStarted = now >= Date.parse(event.startAt);

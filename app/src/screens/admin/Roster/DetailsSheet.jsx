@@ -47,7 +47,6 @@ export function DetailsSheet({ form, event, submitLabel, notice, ...sheet }) {
         autoCapitalize="words"
         hint={t('roster.form.nameHint')}
       />
-      <FormField {...textField('phone')} inputMode="tel" />
       <FormField
         form={form}
         name="isMinor"
@@ -58,6 +57,7 @@ export function DetailsSheet({ form, event, submitLabel, notice, ...sheet }) {
           { value: true, label: t('roster.form.minor', { age }) },
         ]}
       />
+      <FormField {...textField('phone')} inputMode="tel" />
     </Sheet>
   );
 }
