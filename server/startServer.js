@@ -1,10 +1,9 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { createApp } from './app.js';
+import { createContext, forCrowd } from './context.js';
 import { migrate } from './db/migrate.js';
-import { createHub } from './realtime/hub.js';
 import { serveSockets } from './realtime/sockets.js';
-import { createDetection } from './services/detection.js';
 import { startRounds } from './services/rounds.js';
 
 // Longer than the gap between a phone's uploads, so that each reuses its connection.
@@ -29,22 +28,12 @@ async function drain(http) {
  */
 export async function startServer({ config, pool, clock, log, push = null }) {
   await migrate(pool);
-  const ctx = {
-    config,
-    pool,
-    clock,
-    log,
-    push,
-    db: pool,
-    afterCommit: task => task(),
-    hub: createHub(),
-    detection: createDetection(clock),
-    loadedEvents: new Map(),
-  };
+  const ctx = createContext({ config, pool, clock, log, push });
+  await ctx.relay.keepListening();
 
   const http = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, createApp(ctx));
   await once(http.listen(config.port, config.host, CONNECTION_BACKLOG), 'listening');
-  const sockets = serveSockets(ctx, http);
+  const sockets = serveSockets(forCrowd(ctx), http);
   const rounds = startRounds(ctx);
 
   return {
@@ -54,6 +43,8 @@ export async function startServer({ config, pool, clock, log, push = null }) {
     async close() {
       sockets.close();
       await Promise.all([drain(http), rounds.stop()]);
+      ctx.relay.stopListening();
+      await ctx.crowdPool.end();
     },
   };
 }

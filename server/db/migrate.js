@@ -1,8 +1,10 @@
 import path from 'node:path';
 import { runner } from 'node-pg-migrate';
+import { connectApart } from './pool.js';
 
 export async function migrate(pool) {
-  const dbClient = await pool.connect();
+  // A migration takes as long as it takes, and so does waiting for another process's.
+  const dbClient = await connectApart(pool, { query_timeout: 0, lock_timeout: 0 });
   try {
     await runner({
       dbClient,
@@ -14,6 +16,6 @@ export async function migrate(pool) {
       log() {},
     });
   } finally {
-    dbClient.release();
+    await dbClient.end();
   }
 }

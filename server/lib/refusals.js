@@ -10,3 +10,8 @@ export const conflict = (code, message, details) => new ApiError(409, code, mess
 export function invalid(fields, message = Object.values(fields)[0]) {
   return new ApiError(400, 'INVALID', message, { fields });
 }
+
+export function tooLarge(limitBytes) {
+  const megabytes = Math.ceil(limitBytes / 1024 / 1024);
+  return new ApiError(413, 'TOO_LARGE', `This is too large. The limit is ${megabytes} MB.`);
+}

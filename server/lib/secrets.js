@@ -26,9 +26,7 @@ export async function hashPassword(password) {
   return ['scrypt', SCRYPT_COST, salt, key.toString('base64url')].join(':');
 }
 
-/** With no hash it takes just as long, so that timing does not tell which emails have accounts. */
 export async function isPassword(password, hash) {
-  if (!hash) return hashPassword(password).then(() => false);
   const [, cost, salt, key] = hash.split(':');
   return timingSafeEqual(await derive(password, salt, Number(cost)), Buffer.from(key, 'base64url'));
 }

@@ -1,21 +1,14 @@
 import { ApiError } from '@lanterne/shared/api';
+import { isDatabaseAway } from '../db/trouble.js';
+import { notFound, tooLarge } from '../lib/refusals.js';
 
-// SQLSTATE classes and codes for a database that is unreachable, overloaded, shutting down or
-// asking for another try. pg reports a lost connection by message alone.
-const DATABASE_TROUBLE = /^(08|28|40|53|55|57|58|3D|25P03|25006)/;
-const CONNECTION_TROUBLE = /connection|timeout/i;
-
-const isDatabaseAway = error =>
-  'syscall' in error ||
-  DATABASE_TROUBLE.test(error.code) ||
-  (!error.code && CONNECTION_TROUBLE.test(error.message));
+const FOREIGN_KEY_VIOLATION = '23503';
 
 function toRefusal(error) {
   if (error instanceof ApiError) return error;
-  if (error.type === 'entity.too.large') {
-    const megabytes = Math.ceil(error.limit / 1024 / 1024);
-    return new ApiError(413, 'TOO_LARGE', `This is too large. The limit is ${megabytes} MB.`);
-  }
+  if (error.type === 'entity.too.large') return tooLarge(error.limit);
+  // What the request refers to was removed while it was being stored.
+  if (error.code === FOREIGN_KEY_VIOLATION) return notFound();
   if (error.status >= 400 && error.status < 500) {
     return new ApiError(error.status, 'UNREADABLE', 'The request could not be read.');
   }

@@ -8,7 +8,9 @@ export const logRequests = log => (req, res, next) => {
       status: res.statusCode,
       ms: Math.round(performance.now() - startedAt),
     };
-    log[res.statusCode >= 400 ? 'info' : 'debug'](entry, 'Request');
+    // The server's own failures are logged with their error.
+    const isRefusal = res.statusCode >= 400 && res.statusCode < 500;
+    log[isRefusal ? 'info' : 'debug'](entry, 'Request');
   });
   next();
 };

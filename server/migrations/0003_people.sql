@@ -34,6 +34,8 @@ CREATE TABLE participants (
   -- The rules' memory (null until they first run), and when they must next look at it.
   watch json,
   due_at timestamptz,
+  -- The event has changed since the rules last looked.
+  is_stale boolean NOT NULL DEFAULT false,
 
   is_non_starter boolean NOT NULL DEFAULT false,
   accounted_for jsonb,
@@ -44,6 +46,7 @@ CREATE TABLE participants (
     CHECK (consent_at IS NULL OR NOT is_minor OR guardian_consent)
 ) WITH (fillfactor = 50);
 CREATE INDEX ON participants (due_at) WHERE due_at IS NOT NULL;
+CREATE INDEX ON participants (event_id) WHERE is_stale;
 CREATE TRIGGER versioned BEFORE UPDATE ON participants
   FOR EACH ROW EXECUTE FUNCTION take_next_version();
 

@@ -1,17 +1,3 @@
-import { SOCKET_REFUSED } from '@lanterne/shared/api';
-
-// A screen that has fallen this far behind is cut off. It reconnects and fetches afresh.
-const MOST_UNSENT_BYTES = 4 * 1024 * 1024;
-
-function send(sockets, type, data) {
-  if (sockets.size === 0) return;
-  const text = JSON.stringify({ type, data });
-  for (const socket of sockets) {
-    if (socket.bufferedAmount > MOST_UNSENT_BYTES) socket.terminate();
-    else socket.send(text);
-  }
-}
-
 /** Who can be addressed on the live feed. */
 export const audience = {
   all: 'all',
@@ -22,18 +8,19 @@ export const audience = {
   session: tokenHash => `session ${tokenHash}`,
 };
 
-/** This process's signed-in sockets, by audience. */
+/** This process's listeners to the live feed, by audience. Each is `{ send, dismiss, catchUp }`. */
 export function createHub() {
   const audiences = new Map();
-  const socketsOf = name => audiences.get(name) ?? new Set();
+  const membersOf = name => audiences.get(name) ?? new Set();
 
-  function leave(socket, name) {
-    socketsOf(name).delete(socket);
-    if (socketsOf(name).size === 0) audiences.delete(name);
+  function leave(member, name) {
+    membersOf(name).delete(member);
+    if (membersOf(name).size === 0) audiences.delete(name);
   }
 
   return {
-    join(socket, { role, userId, tokenHash }, eventId) {
+    /** Gives the function that leaves again. */
+    join(member, { role, userId, tokenHash }, eventId) {
       const names = [
         audience.all,
         audience.event(eventId),
@@ -42,10 +29,21 @@ export function createHub() {
         audience.session(tokenHash),
       ];
       if (role === 'admin') names.push(audience.hq(eventId));
-      names.forEach(name => audiences.set(name, socketsOf(name).add(socket)));
-      socket.on('close', () => names.forEach(name => leave(socket, name)));
+      names.forEach(name => audiences.set(name, membersOf(name).add(member)));
+      return () => names.forEach(name => leave(member, name));
     },
-    send: (name, type, data) => send(socketsOf(name), type, data),
-    dismiss: name => socketsOf(name).forEach(socket => socket.close(SOCKET_REFUSED)),
+
+    deliver({ to, type, data, isDismissal }) {
+      const members = audiences.get(to);
+      if (isDismissal) {
+        members?.forEach(member => member.dismiss());
+      } else if (members) {
+        const text = JSON.stringify({ type, data });
+        members.forEach(member => member.send(text));
+      }
+    },
+
+    /** Messages may have been missed. */
+    reportGap: () => membersOf(audience.all).forEach(member => member.catchUp()),
   };
 }

@@ -13,7 +13,9 @@ export const lockEvent = (db, id) =>
 export const armEvent = (db, id) =>
   db.query('UPDATE events SET is_armed = true WHERE id = $1 AND NOT is_armed', [id]);
 
-export const deleteEvent = (db, id) => db.query('DELETE FROM events WHERE id = $1', [id]);
+/** Millions of fixes can go with it, so it gets far longer than other statements. */
+export const deleteEvent = (db, id) =>
+  db.query({ text: 'DELETE FROM events WHERE id = $1', values: [id], query_timeout: 600_000 });
 
 export const listEventsOf = (db, adminId) =>
   queryRows(

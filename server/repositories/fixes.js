@@ -23,7 +23,8 @@ export async function saveUpload(db, participant, fixes) {
       name: 'saveUpload',
       text: `WITH saved AS (
                UPDATE participants SET state = $3, watch = $4, due_at = $5, next_seq = $6,
-                 dropped_fixes = $7, battery = $8, last_contact_at = $9, is_bib_locked = $10
+                 dropped_fixes = $7, battery = $8, last_contact_at = $9, is_bib_locked = $10,
+                 is_stale = false
                WHERE id = $1 AND version = $2 RETURNING id, version
              ), stored AS (
                INSERT INTO fixes (participant_id, seq, t, lat, lon, accuracy_m, speed_mps, battery)

@@ -43,20 +43,32 @@ export async function keepIdsOfEvent(db, eventId, ids) {
   return found.map(({ id }) => id);
 }
 
-/** Unanswered prompts come first. */
-export async function listDueIds(db, now) {
-  const due = await queryRows(
+/** For the rest of the transaction. */
+export const limitLockWait = (db, ms) =>
+  db.query("SELECT set_config('lock_timeout', $1, true)", [ms]);
+
+const DUE = `SELECT participants.id, event_id FROM participants JOIN events ON events.id = event_id
+  WHERE due_at <= $1`;
+
+export const listUnanswered = (db, now) =>
+  queryRows(db, `${DUE} AND state = 'stopped' ORDER BY due_at`, [now]);
+
+export const listDueForCheck = (db, now) =>
+  queryRows(db, `${DUE} AND state <> 'stopped' AND end_at > $1 ORDER BY due_at`, [now]);
+
+/** Those whose event has ended or changed. */
+export const listDueForSweep = (db, now) =>
+  queryRows(
     db,
-    "SELECT id FROM participants WHERE due_at <= $1 ORDER BY state <> 'stopped', due_at",
+    `${DUE} AND state <> 'stopped' AND end_at <= $1
+     UNION SELECT id, event_id FROM participants WHERE is_stale`,
     [now],
   );
-  return due.map(({ id }) => id);
-}
 
 /** Has the rules look again at everyone who has consented or, with `onlyStill`, who is not moving. */
-export const makeDue = (db, eventId, now, { onlyStill }) =>
+export const markStale = (db, eventId, { onlyStill }) =>
   db.query(
-    `UPDATE participants SET due_at = least(due_at, $2)
-     WHERE event_id = $1 AND consent_at IS NOT NULL AND (NOT $3 OR watch ->> 'stop' IS NOT NULL)`,
-    [eventId, now, onlyStill],
+    `UPDATE participants SET is_stale = true
+     WHERE event_id = $1 AND consent_at IS NOT NULL AND (NOT $2 OR watch ->> 'stop' IS NOT NULL)`,
+    [eventId, onlyStill],
   );

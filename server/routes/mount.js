@@ -2,11 +2,20 @@ import { routes } from '@lanterne/shared/api';
 import { MAX_JSON_BYTES } from '@lanterne/shared/constants';
 import compression from 'compression';
 import express from 'express';
-import { invalid } from '../lib/refusals.js';
+import { forCrowd } from '../context.js';
+import { invalid, tooLarge } from '../lib/refusals.js';
 import { checkAccess } from '../middleware/access.js';
-import { createSignInLimits } from '../middleware/signInLimits.js';
+import { limitSignIns } from '../middleware/signInLimits.js';
+
+const CROWD_ROUTES = ['signInParticipant', 'giveConsent', 'getRide', 'reportPhone', 'uploadFixes'];
 
 const anyType = () => true;
+
+/** Express's own parsers refuse a body only once all of it has arrived. */
+const readBody = (parser, limit) => [
+  (req, _res, next) => next(req.get('Content-Length') > limit ? tooLarge(limit) : undefined),
+  parser({ type: anyType, limit }),
+];
 
 function check(schema, value) {
   const { data, error } = schema.safeParse(value);
@@ -18,14 +27,14 @@ function check(schema, value) {
 }
 
 function bodyReaders(route) {
-  if (route.file) return [express.raw({ type: anyType, limit: route.file })];
+  if (route.file) return readBody(express.raw, route.file);
   if (!route.body) return [];
   const parser = route.form ? express.urlencoded : express.json;
   const checkBody = (req, _res, next) => {
     req.body = check(route.body, req.body ?? {});
     next();
   };
-  return [parser({ type: anyType, limit: MAX_JSON_BYTES }), checkBody];
+  return [...readBody(parser, MAX_JSON_BYTES), checkBody];
 }
 
 const respond = (ctx, route, handler) => async (req, res) => {
@@ -47,17 +56,16 @@ const respond = (ctx, route, handler) => async (req, res) => {
  * `(ctx, { id, eventId, session, body, query })`, once the caller and the input have been checked,
  * and returns the reply. `eventId` is the event of the record that `id` names.
  */
-export function mountRoutes(app, ctx, handlers) {
-  const limits = createSignInLimits();
+export function mountRoutes(app, serverCtx, handlers) {
   for (const [name, handler] of Object.entries(handlers)) {
     const route = routes[name];
+    const ctx = CROWD_ROUTES.includes(name) ? forCrowd(serverCtx) : serverCtx;
     app[route.method.toLowerCase()](
       route.path,
       route.method === 'GET' ? [compression()] : [],
       route.roles ? [checkAccess(ctx, route)] : [],
       bodyReaders(route),
-      limits[name] ?? [],
-      respond(ctx, route, handler),
+      respond(ctx, route, limitSignIns(name, handler)),
     );
   }
 }

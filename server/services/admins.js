@@ -1,4 +1,6 @@
 import { hashPassword } from '../lib/secrets.js';
+import { audience } from '../realtime/hub.js';
+import { dismissFromOutside } from '../realtime/publish.js';
 import { upsertAdmin } from '../repositories/admins.js';
 import { markSessionsEnded } from '../repositories/sessions.js';
 
@@ -11,5 +13,6 @@ export async function saveAdmin(db, { email, password }) {
   }
   const admin = await upsertAdmin(db, email, await hashPassword(password));
   await markSessionsEnded(db, admin.id, 'SIGNED_OUT');
+  await dismissFromOutside(db, audience.user(admin.id));
   return admin;
 }

@@ -97,6 +97,6 @@ export async function soundUnacceptedDispatches(ctx) {
       if (alert.acceptDueAt === null || alert.acceptDueAt > now) return alert;
       await addToTimeline(tx, alert, { type: 'not_accepted', assigneeName: alert.assigneeName });
       return changeAlert(tx, alert, { ...sounding(now), acceptDueAt: null });
-    });
+    }).catch(error => ctx.log.error({ err: error, alertId: id }, 'An alert could not be sounded'));
   }
 }

@@ -1,4 +1,5 @@
 import { omit } from 'es-toolkit';
+import { inTransaction } from '../db/transaction.js';
 import { toDate } from '../lib/dates.js';
 import { notFound } from '../lib/refusals.js';
 import { tellHq, tellPhone } from '../realtime/publish.js';
@@ -40,10 +41,12 @@ export async function assignmentChanged(ctx, id) {
   await tellDuty(ctx, id, { isUrgent: true });
 }
 
-export async function setDuty(ctx, id, available) {
+export function setDuty(ctx, id, available) {
   const position = available ? {} : { lat: null, lon: null, lastFixAt: null };
-  await updateResponder(ctx.db, id, { available, ...position });
-  return describeDuty(ctx, await showAtHq(ctx, id));
+  return inTransaction(ctx, async tx => {
+    await updateResponder(tx.db, id, { available, ...position });
+    return describeDuty(tx, await showAtHq(tx, id));
+  });
 }
 
 export async function reportPosition(ctx, id, { lat, lon, t }) {

@@ -1,17 +1,16 @@
 // Call one of these in the transaction that changes an event, so that the rules and every open
 // screen and phone follow it.
-import { currentDate } from '../lib/dates.js';
 import { tellEveryone } from '../realtime/publish.js';
 import { updateEvent } from '../repositories/events.js';
-import { makeDue } from '../repositories/participants.js';
+import { markStale } from '../repositories/participants.js';
 
 export async function settingsChanged(ctx, eventId) {
-  await makeDue(ctx.db, eventId, currentDate(ctx), { onlyStill: false });
+  await markStale(ctx.db, eventId, { onlyStill: false });
   tellEveryone(ctx, eventId, 'changed', { what: ['event'] });
 }
 
 export async function layoutChanged(ctx, eventId) {
   await updateEvent(ctx.db, eventId, {});
-  await makeDue(ctx.db, eventId, currentDate(ctx), { onlyStill: true });
+  await markStale(ctx.db, eventId, { onlyStill: true });
   tellEveryone(ctx, eventId, 'changed', { what: ['layout'] });
 }

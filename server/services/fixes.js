@@ -1,4 +1,5 @@
 import { ApiError, fix as fixSchema } from '@lanterne/shared/api';
+import { inTransaction } from '../db/transaction.js';
 import { currentDate, toDate } from '../lib/dates.js';
 import { conflict } from '../lib/refusals.js';
 import { tellHq } from '../realtime/publish.js';
@@ -83,8 +84,10 @@ export async function receiveFixes(ctx, id, upload) {
 
   // A forgotten "Arm" must not make HQ think that nobody is out there.
   if (!event.isArmed && watch.isTracking) {
-    await armEvent(ctx.db, event.id);
-    tellHq(ctx, event.id, 'changed', { what: ['event'] });
+    await inTransaction(ctx, async tx => {
+      const { rowCount } = await armEvent(tx.db, event.id);
+      if (rowCount > 0) tellHq(tx, event.id, 'changed', { what: ['event'] });
+    });
   }
   return { ...rideView(participant, ctx.clock.now()), dropped };
 }

@@ -1,4 +1,5 @@
 import { createPlan } from '@lanterne/shared/rules';
+import { inTransaction } from '../db/transaction.js';
 import { toDate } from '../lib/dates.js';
 import { notFound } from '../lib/refusals.js';
 import { utcOffsetsOf } from '../lib/utcOffsets.js';
@@ -25,17 +26,28 @@ async function prepare(db, id) {
   return { ...event, plan, opensAt: toDate(plan.opensAt), utcOffsets: utcOffsetsOf(event) };
 }
 
+function findKept({ loadedEvents }, id, version) {
+  const kept = loadedEvents.get(id);
+  return kept?.version === version ? kept.event : null;
+}
+
+function prepareAndKeep({ db, loadedEvents }, id, version) {
+  const event = prepare(db, id);
+  event.catch(() => loadedEvents.delete(id));
+  loadedEvents.set(id, { version, event });
+  if (loadedEvents.size > MOST_KEPT) loadedEvents.delete(loadedEvents.keys().next().value);
+  return event;
+}
+
 /**
  * An event with its `opensAt`, `utcOffsets` and the rules' `plan`. Indexing a course takes time,
  * so the result is kept until the event's version changes. Pass `version` when it is known.
  */
-export async function loadEvent({ db, loadedEvents }, id, version) {
-  const wanted = version ?? (await findOrRefuse(db, id)).version;
-  if (loadedEvents.get(id)?.version === wanted) return loadedEvents.get(id).event;
-
-  const event = prepare(db, id);
-  event.catch(() => loadedEvents.delete(id));
-  loadedEvents.set(id, { version: wanted, event });
-  if (loadedEvents.size > MOST_KEPT) loadedEvents.delete(loadedEvents.keys().next().value);
-  return event;
+export async function loadEvent(ctx, id, version) {
+  const wanted = version ?? (await findOrRefuse(ctx.db, id)).version;
+  // Whoever prepares it takes a connection first: those who wait for it may hold all the others.
+  return (
+    findKept(ctx, id, wanted) ??
+    inTransaction(ctx, tx => findKept(tx, id, wanted) ?? prepareAndKeep(tx, id, wanted))
+  );
 }

@@ -1,40 +1,31 @@
 // The work that no request starts. Deadlines are in the database, so any process can do a round,
 // and a restart loses none.
-import { chunk } from 'es-toolkit';
-import { currentDate } from '../lib/dates.js';
-import { listDueIds } from '../repositories/participants.js';
+import { forCrowd } from '../context.js';
+import {
+  alertForUnanswered,
+  checkStopsAndSilence,
+  retryUnjudged,
+  sweepField,
+} from './deadlines.js';
 import { deleteDuePositions } from './deletePositions.js';
 import { soundUnacceptedDispatches } from './dispatch.js';
-import { changeParticipantById } from './watch.js';
 
-// Fewer than the pool's connections, so that requests are served meanwhile.
-const JUDGED_AT_ONCE = 4;
-
-async function judgeDueParticipants(ctx) {
-  const ids = await listDueIds(ctx.db, currentDate(ctx)).catch(error => {
-    ctx.detection.failed();
-    throw error;
-  });
-  ctx.detection.worked();
-
-  const judge = id =>
-    changeParticipantById(ctx, id, {}).then(ctx.detection.worked, error =>
-      ctx.log.error({ err: error, participantId: id }, 'A participant could not be judged'),
-    );
-  for (const some of chunk(ids, JUDGED_AT_ONCE)) await Promise.all(some.map(judge));
-}
+const keepListening = ctx => ctx.relay.keepListening();
 
 const JOBS = [
-  { run: judgeDueParticipants, everyMs: 500 },
+  { run: alertForUnanswered, everyMs: 500 },
+  { run: checkStopsAndSilence, everyMs: 500 },
   { run: soundUnacceptedDispatches, everyMs: 1000 },
-  { run: deleteDuePositions, everyMs: 30_000 },
+  { run: keepListening, everyMs: 1000 },
+  { run: retryUnjudged, everyMs: 1000, isForCrowd: true },
+  { run: sweepField, everyMs: 500, isForCrowd: true },
+  { run: deleteDuePositions, everyMs: 30_000, isForCrowd: true },
 ];
 
 /** Repeats a job, never two runs at once. */
 function repeat(ctx, { run, everyMs }) {
   let lastRun = Promise.resolve();
   let timer = null;
-  let isStopped = false;
 
   function runNow() {
     lastRun = lastRun
@@ -45,23 +36,27 @@ function repeat(ctx, { run, everyMs }) {
 
   async function loop() {
     await runNow();
-    if (!isStopped) timer = setTimeout(loop, everyMs);
+    if (!ctx.stopping.aborted) timer = setTimeout(loop, everyMs);
   }
 
-  function stop() {
-    isStopped = true;
+  function finish() {
     clearTimeout(timer);
     return lastRun;
   }
 
   loop();
-  return { runNow, stop };
+  return { runNow, finish };
 }
 
-export function startRounds(ctx) {
-  const jobs = JOBS.map(job => repeat(ctx, job));
+export function startRounds(serverCtx) {
+  const stopper = new AbortController();
+  const ctx = { ...serverCtx, stopping: stopper.signal };
+  const jobs = JOBS.map(job => repeat(job.isForCrowd ? forCrowd(ctx) : ctx, job));
   return {
     runNow: () => Promise.all(jobs.map(job => job.runNow())),
-    stop: () => Promise.all(jobs.map(job => job.stop())),
+    stop() {
+      stopper.abort();
+      return Promise.all(jobs.map(job => job.finish()));
+    },
   };
 }

@@ -1,5 +1,6 @@
 import { ApiError } from '@lanterne/shared/api';
 import { DAY_MS } from '@lanterne/shared/constants';
+import { inTransaction } from '../db/transaction.js';
 import { toDate } from '../lib/dates.js';
 import { hashToken, randomToken } from '../lib/secrets.js';
 import { audience } from '../realtime/hub.js';
@@ -51,10 +52,11 @@ export async function authenticate(ctx, token) {
   return session;
 }
 
-export async function endSession(ctx, { tokenHash }) {
-  await deleteSession(ctx.db, tokenHash);
-  dismiss(ctx, audience.session(tokenHash));
-}
+export const endSession = (ctx, { tokenHash }) =>
+  inTransaction(ctx, async tx => {
+    await deleteSession(tx.db, tokenHash);
+    dismiss(tx, audience.session(tokenHash));
+  });
 
 /** Ends all of a person's access, open sockets too. `reason` is a key of END_REASONS. */
 export async function endSessionsOf(ctx, userId, reason) {

@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { ApiError } from '@lanterne/shared/api';
 import { bibKey, codeKey, isSameName } from '@lanterne/shared/rules';
 import { currentDate } from '../lib/dates.js';
@@ -12,14 +13,24 @@ import { NO_PHONE } from './field.js';
 import { endSessionsOf, openSession } from './sessions.js';
 import { changeParticipant, isOverFor, withParticipant } from './watch.js';
 
+// Longer than a password takes to check, so that timing does not tell which emails have accounts.
+const REFUSE_PASSWORD_AFTER_MS = 600;
+
 const signInClosed = () => new ApiError(403, 'SIGN_IN_CLOSED', 'Event finished – sign-in closed');
 
+const wrongPassword = () => new ApiError(401, 'WRONG_PASSWORD', 'Email or password not recognized');
+
 export async function signInAdmin(ctx, { email, password }) {
+  const refusalTime = sleep(REFUSE_PASSWORD_AFTER_MS);
   const admin = await findAdminByEmail(ctx.db, email);
-  if (!(await isPassword(password, admin?.passwordHash))) {
-    throw new ApiError(401, 'WRONG_PASSWORD', 'Email or password not recognized');
+  if (!admin || !(await isPassword(password, admin.passwordHash))) {
+    await refusalTime;
+    throw wrongPassword();
   }
   const token = await openSession(ctx, { role: 'admin', userId: admin.id });
+  // A reset made during the check could not end this session, which did not exist yet.
+  const { passwordHash } = await findAdminByEmail(ctx.db, email);
+  if (passwordHash !== admin.passwordHash) throw wrongPassword();
   return { token, admin: { id: admin.id, email: admin.email } };
 }
 
@@ -57,9 +68,14 @@ export async function signInParticipant(ctx, { eventCode, bib, name, deviceId })
   });
 }
 
-export async function signInStaff(ctx, { eventCode, staffCode }) {
+async function findStaff(ctx, { eventCode, staffCode }) {
   const responder = await findResponderByCode(ctx.db, codeKey(eventCode), codeKey(staffCode));
   if (!responder) throw new ApiError(404, 'STAFF_CODE_NOT_FOUND', 'Staff code not found');
+  return responder;
+}
+
+export async function signInStaff(ctx, codes) {
+  const responder = await findStaff(ctx, codes);
   const duty = await getDuty(ctx, responder.id);
   if (duty.isOver) throw signInClosed();
   const token = await openSession(ctx, {
@@ -67,5 +83,7 @@ export async function signInStaff(ctx, { eventCode, staffCode }) {
     userId: responder.id,
     eventId: responder.eventId,
   });
+  // A code replaced meanwhile could not end this session, which did not exist yet.
+  await findStaff(ctx, codes);
   return { token, ...duty };
 }

@@ -15,8 +15,8 @@ import { rideView } from '../views/ride.js';
 import { actOnHappenings } from './alarms.js';
 import { loadEvent } from './loadEvent.js';
 
-/** A participant's row as services and views take it. */
-export const withEvent = (row, event) => ({ ...row, watch: row.watch ?? NEW_WATCH, event });
+/** A participant's row as services and views take it. A watch may be from an earlier release. */
+export const withEvent = (row, event) => ({ ...row, watch: { ...NEW_WATCH, ...row.watch }, event });
 
 export async function loadParticipant(ctx, id) {
   const row = await findParticipant(ctx.db, id);
@@ -34,7 +34,7 @@ export const withParticipant = (ctx, id, work) =>
   });
 
 export function judge(ctx, { event, watch, alert, consentAt }, input) {
-  const { listeningSince } = ctx.detection;
+  const listeningSince = ctx.detection.listeningSince();
   return advanceWatch(
     {
       plan: event.plan,
@@ -73,6 +73,7 @@ export async function changeParticipant(
     state,
     watch,
     dueAt: toDate(dueAt),
+    isStale: false,
   });
   await actOnHappenings(tx, { ...participant, ...changes, watch }, happenings, input);
   return announce(tx, participant);
