@@ -52,8 +52,8 @@ export async function startPreviewPhone(events) {
     courses.find(({ code }) => code === runtime.session.get()?.event?.code) ?? courses[0];
 
   async function move() {
-    const isMoving =
-      rider.isRiding && phone.gps.isOn() && runtime.session.get()?.role === 'participant';
+    const hasStarted = clock.now() >= Date.parse(runtime.ride.get().ride?.window.startAt);
+    const isMoving = rider.isRiding && hasStarted && phone.gps.isOn();
     const speedMps = isMoving ? SPEED_MPS : 0;
     rider.travelledM += (speedMps * (clock.now() - (movedAt ?? clock.now()))) / SECOND_MS;
     movedAt = clock.now();

@@ -24,6 +24,7 @@ export function Button({
   isIconOnly,
   isBusy,
   disabled,
+  maxFontSizeMultiplier,
   style,
   ...props
 }) {
@@ -47,7 +48,11 @@ export function Button({
       {isBusy && <ActivityIndicator aria-hidden color={ink} />}
       {!isBusy && Icon && <Icon size={sizes.icon} color={ink} style={styles.icon} />}
       {!isIconOnly && (
-        <Text variant={isLarge ? 'strong' : 'smallStrong'} style={[styles.label, { color: ink }]}>
+        <Text
+          maxFontSizeMultiplier={maxFontSizeMultiplier}
+          variant={isLarge ? 'strong' : 'smallStrong'}
+          style={[styles.label, { color: ink }]}
+        >
           {label}
         </Text>
       )}

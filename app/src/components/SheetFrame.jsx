@@ -18,6 +18,7 @@ export function SheetFrame({ label, title, footer, width = sizes.formWidth, onCl
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"
+      accessibilityRole="dialog"
       aria-label={title}
       onRequestClose={onClose}
     >

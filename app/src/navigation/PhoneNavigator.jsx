@@ -1,5 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
-import { useRuntime, useSession, useSubscribed } from '../data/runtimeHooks.js';
+import { useSyncExternalStore } from 'react';
+import { useRuntime, useSession } from '../data/runtimeHooks.js';
 import { ConsentScreen } from '../screens/participant/ConsentScreen.jsx';
 import { RideStatusScreen } from '../screens/participant/RideStatusScreen.jsx';
 import { DispatchInboxScreen } from '../screens/responder/DispatchInboxScreen.jsx';
@@ -14,7 +15,8 @@ const linking = {
 
 export function PhoneNavigator() {
   const role = useSession()?.role;
-  const { needsConsent } = useSubscribed(useRuntime().ride);
+  const { ride } = useRuntime();
+  const needsConsent = useSyncExternalStore(ride.subscribe, () => ride.get().needsConsent);
 
   return (
     <NavigationContainer linking={linking}>

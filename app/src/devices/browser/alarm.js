@@ -29,7 +29,7 @@ export function createAlarm() {
   let player = null;
 
   // A browser lets sound start only from something that the person does, and anything will do.
-  listen(document, ['click', 'keydown'], () => audio.resume());
+  listen(document, ['pointerup', 'keyup'], () => audio.resume());
 
   return {
     async sound({ title }) {
