@@ -51,6 +51,7 @@ CREATE INDEX ON alerts (participant_id);
 CREATE INDEX ON alerts (accept_due_at) WHERE accept_due_at IS NOT NULL;
 CREATE UNIQUE INDEX one_unclosed_alert_each ON alerts (participant_id) WHERE closed_at IS NULL;
 CREATE UNIQUE INDEX one_assignment_each ON alerts (responder_id) WHERE closed_at IS NULL;
+CREATE TRIGGER versioned BEFORE UPDATE ON alerts FOR EACH ROW EXECUTE FUNCTION take_next_version();
 
 CREATE TABLE alert_steps (
   id bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,

@@ -149,3 +149,9 @@ test('an alert that has become worse since HQ looked is not closed as a false al
   await rider.call('requestHelp');
   expect((await server.admin.send('markFalseAlarm', { id, soundedAt })).status).toBe(409);
 });
+
+test("a step raises the alert's version, so that a late message can be told from it", async () => {
+  const { dispatch, alert } = await alertScene(server);
+  const { version } = await alert();
+  expect((await dispatch()).body.version).toBeGreaterThan(version);
+});
