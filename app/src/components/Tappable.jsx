@@ -1,11 +1,20 @@
 import { Pressable, StyleSheet } from 'react-native';
 
 /** A Pressable that shows when it is hovered, pressed or disabled. */
-export function Tappable({ style, disabled, ...props }) {
+export function Tappable({ role = 'button', style, disabled, onPress, ...props }) {
+  // On a keyboard, Space presses a button by itself, but not a checkbox, a radio or a tab.
+  function handleKeyDown(event) {
+    if (event.key !== ' ' || role === 'button' || disabled) return;
+    event.preventDefault();
+    onPress();
+  }
+
   return (
     <Pressable
-      role="button"
+      role={role}
       disabled={disabled}
+      onPress={onPress}
+      onKeyDown={handleKeyDown}
       style={({ hovered, pressed }) => [
         style,
         hovered && styles.hovered,
