@@ -46,7 +46,6 @@ export function AlertDetail({ alert }) {
 
   const actions = (
     <Actions>
-      <SilenceButton alerts={[alert]} />
       <CallButton
         kind="strong"
         phone={participant.phone}
@@ -62,6 +61,12 @@ export function AlertDetail({ alert }) {
       )}
     </Actions>
   );
+  const footer = (isWide || alert.isSounding) && (
+    <>
+      <SilenceButton alerts={[alert]} />
+      {isWide && actions}
+    </>
+  );
   return (
     <Panel
       look={alertLooks[alert.kind]}
@@ -71,7 +76,7 @@ export function AlertDetail({ alert }) {
       )}
       title={formatPerson(participant)}
       problem={dispatch.problem}
-      footer={isWide && actions}
+      footer={footer}
     >
       <PanelBody>
         <AlertFacts alert={alert} person={person} />

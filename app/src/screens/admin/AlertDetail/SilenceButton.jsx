@@ -1,16 +1,12 @@
 import BellOff from 'lucide-react-native/icons/bell-off';
-import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button.jsx';
 import { t } from '../../../i18n/index.js';
-import { callKeyOf } from '../EventWatch/calls.js';
 import { useOpen } from '../EventWatch/useOpen.js';
-import { useWatch } from '../EventWatch/watchHooks.js';
 
 /** For alerts that sound while they are already open: the screen may have nobody in front of it. */
 export function SilenceButton({ alerts }) {
   const open = useOpen();
-  const { answered } = useWatch();
-  const sounding = alerts.filter(alert => alert.isSounding && !answered.has(callKeyOf(alert)));
+  const sounding = alerts.filter(alert => alert.isSounding);
   if (sounding.length === 0) return null;
 
   return (
@@ -19,11 +15,6 @@ export function SilenceButton({ alerts }) {
       icon={BellOff}
       label={t('alert.silence')}
       onPress={() => open.answer(sounding)}
-      style={styles.button}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  button: { width: '100%' },
-});

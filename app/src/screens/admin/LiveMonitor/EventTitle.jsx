@@ -9,9 +9,9 @@ import { useWatch } from '../EventWatch/watchHooks.js';
 import { useScene } from './SceneProvider.jsx';
 import { formatMoment } from './words.js';
 
-function describeNextMoment(scene) {
+function describeSchedule(scene) {
   const { event, now } = scene;
-  if (event.status === 'ended') return null;
+  if (event.status === 'ended') return formatMoment(event.endAt, scene);
   return now < Date.parse(event.startAt)
     ? t('monitor.header.starts', { time: formatMoment(event.startAt, scene) })
     : t('monitor.header.ends', { time: formatMoment(event.endAt, scene) });
@@ -24,14 +24,14 @@ export function EventTitle() {
   const isWide = useIsWide();
   const { health } = useWatch();
   const color = event.status === 'live' && health === 'live' ? 'good' : 'muted';
-  const time = event.status === 'ended' ? formatMoment(event.endAt, scene) : formatTime(now, event);
+  const time = isWide && event.status !== 'ended' && formatTime(now, event);
 
   return (
     <View style={styles.title}>
       <View style={styles.status}>
         <View style={[styles.lamp, { backgroundColor: tone[color] }]} />
         <Text variant="label" color={color} numberOfLines={1} maxFontSizeMultiplier={1.3}>
-          {joinFacts(t(`common.eventStatus.${event.status}`), time, describeNextMoment(scene))}
+          {joinFacts(t(`common.eventStatus.${event.status}`), time, describeSchedule(scene))}
         </Text>
       </View>
       <Text

@@ -11,7 +11,7 @@ import { useScene } from './SceneProvider.jsx';
 const MOST_RESULTS = 6;
 
 /** The search and the group filter, over the top of the map. Enter opens the first result. */
-export function FieldFilter({ filter, matches, right, onChange }) {
+export function FieldFilter({ filter, matches, right, bottom, onChange }) {
   const { people } = useScene();
   const open = useOpen();
   const isSearching = filter.search.trim() !== '';
@@ -23,7 +23,7 @@ export function FieldFilter({ filter, matches, right, onChange }) {
   }
 
   return (
-    <View style={[styles.overlay, isSearching && styles.raised, { right }]}>
+    <View style={[styles.overlay, { right, bottom }]}>
       <View style={styles.controls}>
         <SearchField
           value={filter.search}
@@ -65,14 +65,12 @@ const styles = StyleSheet.create({
   overlay: {
     position: 'absolute',
     top: 0,
-    bottom: 0,
     left: 0,
     maxWidth: 440,
     gap: space.sm,
     padding: space.md,
     pointerEvents: 'box-none',
   },
-  raised: { zIndex: 1 },
   controls: { flexDirection: 'row', gap: space.sm },
   search: { flex: 1 },
   group: { maxWidth: '42%' },

@@ -1,7 +1,7 @@
 import { searchPeople } from '@lanterne/shared/rules';
 import { useNavigation } from '@react-navigation/native';
 import Route from 'lucide-react-native/icons/route';
-import { useState } from 'react';
+import { memo, useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button.jsx';
 import { EmptyState } from '../../../components/EmptyState.jsx';
@@ -15,12 +15,13 @@ import { dotsOf, pinsOf, responderPinsOf } from './mapContent.js';
 import { useScene } from './SceneProvider.jsx';
 import { useMapFocus } from './useMapFocus.js';
 
+const NO_FILTER = { search: '', group: null };
 const FILTER_HEIGHT = sizes.touch + space.md;
 
-function NoCourse({ bottom }) {
+function NoCourse({ right, bottom }) {
   const navigation = useNavigation();
   return (
-    <View style={[styles.empty, { marginBottom: bottom }]}>
+    <View style={[styles.empty, { marginRight: right, marginBottom: bottom }]}>
       <EmptyState
         icon={Route}
         title={t('monitor.noCourse.title')}
@@ -42,19 +43,16 @@ function matching(people, { search, group }) {
   return group === null ? people : people.filter(person => person.group === group);
 }
 
-/** The field on the map. `covered` is the `right` or `bottom` edge that a sheet lies over. */
-export function FieldMap({ hasFilter, hasProfile, covered: { right = 0, bottom = 0 } }) {
+const Drawings = memo(function Drawings({ filter, hasProfile, top, right, bottom }) {
   const { layout, people, rows, responders, now } = useScene();
   const open = useOpen();
   const focus = useMapFocus();
-  const [filter, setFilter] = useState({ search: '', group: null });
-
-  const matches = hasFilter ? matching(people, filter) : people;
-  const dots = dotsOf(people, { matches, selectedId: focus.selectedId, now });
+  const dots = dotsOf(people, {
+    matches: matching(people, filter),
+    selectedId: focus.selectedId,
+    now,
+  });
   const pins = pinsOf(rows);
-  if (!layout.course && [...people, ...pins].every(({ lat }) => lat === null)) {
-    return <NoCourse bottom={bottom} />;
-  }
 
   return (
     <>
@@ -63,7 +61,7 @@ export function FieldMap({ hasFilter, hasProfile, covered: { right = 0, bottom =
         dots={dots}
         alerts={pins}
         responders={responderPinsOf(responders, now)}
-        padding={{ top: hasFilter ? FILTER_HEIGHT : 0, right, bottom }}
+        padding={{ top, right, bottom }}
         onDotPress={id => open.participant(people.find(person => person.id === id))}
         onAlertPress={id => open.alert(pins.find(pin => pin.id === id))}
         {...focus}
@@ -77,8 +75,37 @@ export function FieldMap({ hasFilter, hasProfile, covered: { right = 0, bottom =
           style={[styles.profile, { paddingRight: right + space.md }]}
         />
       )}
+    </>
+  );
+});
+
+/** The field on the map. `covered` is the `right` or `bottom` edge that a sheet lies over. */
+export function FieldMap({ hasFilter, hasProfile, covered: { right = 0, bottom = 0 } }) {
+  const { layout, people, alerts } = useScene();
+  const [filter, setFilter] = useState(NO_FILTER);
+  // The results follow each key at once, and the dots when there is time.
+  const drawnFilter = useDeferredValue(hasFilter ? filter : NO_FILTER);
+
+  if (!layout.course && [...people, ...alerts].every(({ lat }) => lat === null)) {
+    return <NoCourse right={right} bottom={bottom} />;
+  }
+  return (
+    <>
+      <Drawings
+        filter={drawnFilter}
+        hasProfile={hasProfile}
+        top={hasFilter ? FILTER_HEIGHT : 0}
+        right={right}
+        bottom={bottom}
+      />
       {hasFilter && (
-        <FieldFilter filter={filter} matches={matches} right={right} onChange={setFilter} />
+        <FieldFilter
+          filter={filter}
+          matches={matching(people, filter)}
+          right={right}
+          bottom={bottom}
+          onChange={setFilter}
+        />
       )}
     </>
   );

@@ -19,26 +19,28 @@ const PHASES = {
   allIn: { level: 'calm', icon: CircleCheck, action: 'report', section: 'Report' },
 };
 
-function phaseOf({ event, now }, { stillOut, unclosedAlerts, stopChecks }) {
-  if (now < Date.parse(event.opensAt)) return 'before';
-  if (now < Date.parse(event.startAt)) return 'gathering';
-  if (now < Date.parse(event.endAt))
-    return stillOut > 0 && isLastCall(event, now) ? 'stillOut' : null;
-  if (stillOut > 0) return 'unaccounted';
-  return unclosedAlerts + stopChecks > 0 ? 'unsettled' : 'allIn';
+function phaseOf(scene) {
+  const { event, now } = scene;
+  if (now < Date.parse(event.opensAt)) return { phase: 'before' };
+  if (now < Date.parse(event.startAt)) return { phase: 'gathering' };
+  if (!isLastCall(event, now)) return {};
+
+  const { stillOut, unclosedAlerts, stopChecks } = looseEndsOf(scene, now);
+  const hasEnded = now >= Date.parse(event.endAt);
+  if (stillOut > 0) return { phase: hasEnded ? 'unaccounted' : 'stillOut', stillOut };
+  return hasEnded ? { phase: unclosedAlerts + stopChecks > 0 ? 'unsettled' : 'allIn' } : {};
 }
 
 /** What the clock asks of HQ before the start and around the end. In between, nothing. */
 export function PhaseBanner() {
   const navigation = useNavigation();
   const scene = useScene();
-  const looseEnds = looseEndsOf(scene, scene.now);
-  const phase = phaseOf(scene, looseEnds);
+  const { phase, stillOut = 0 } = phaseOf(scene);
   if (!phase) return null;
 
   const { level, icon, action, until = 'endAt', section = 'RollCall' } = PHASES[phase];
   const facts = {
-    total: formatCount(looseEnds.stillOut),
+    total: formatCount(stillOut),
     time: formatMoment(scene.event[until], scene),
     duration: formatDuration(Date.parse(scene.event[until]) - scene.now),
   };

@@ -44,6 +44,26 @@ function stopsOf(selection, stageHeight) {
   return [low, Math.min(middle, stageHeight), stageHeight];
 }
 
+function Header({ isFiltering, onToggleFilter }) {
+  return (
+    <View style={styles.header}>
+      <View style={styles.title}>
+        <EventTitle />
+        <Button
+          isIconOnly
+          icon={isFiltering ? SearchX : Search}
+          label={t(isFiltering ? 'monitor.search.hide' : 'monitor.search.show')}
+          onPress={onToggleFilter}
+        />
+      </View>
+      {!isFiltering && <Counts />}
+      <View style={styles.phase}>
+        <PhaseBanner />
+      </View>
+    </View>
+  );
+}
+
 export function PhoneMonitor() {
   const { selection, rows } = useScene();
   const isTall = useWindowDimensions().height >= TALL_WINDOW;
@@ -53,54 +73,44 @@ export function PhoneMonitor() {
   useBackCloses(selection !== null);
 
   const stops = stopsOf(selection, stageHeight);
-  const firstStop = selection || (isTall && rows.length > 0) ? MIDDLE_STOP : 0;
+  const showsFirstAlert = isTall && rows.length > 0 && !isFiltering;
+  const firstStop = selection || showsFirstAlert ? MIDDLE_STOP : 0;
   const stop = dragged && dragged.key === selection?.key ? dragged.stop : firstStop;
 
+  function toggleFilter() {
+    setIsFiltering(!isFiltering);
+    setDragged(null);
+  }
+
   return (
-    <>
-      {!selection && (
-        <View style={styles.header}>
-          <View style={styles.title}>
-            <EventTitle />
-            <Button
-              isIconOnly
-              icon={isFiltering ? SearchX : Search}
-              label={t(isFiltering ? 'monitor.search.hide' : 'monitor.search.show')}
-              onPress={() => setIsFiltering(!isFiltering)}
-            />
-          </View>
-          <Counts />
-          <View style={styles.phase}>
-            <PhaseBanner />
-          </View>
-        </View>
-      )}
-      <View
-        testID="monitor-stage"
-        style={styles.stage}
-        onLayout={({ nativeEvent }) => setStageHeight(nativeEvent.layout.height)}
-      >
+    <View
+      testID="monitor-stage"
+      style={styles.fill}
+      onLayout={({ nativeEvent }) => setStageHeight(nativeEvent.layout.height)}
+    >
+      {!selection && <Header isFiltering={isFiltering} onToggleFilter={toggleFilter} />}
+      <View style={styles.fill}>
         <FieldMap
           hasFilter={isFiltering && !selection}
           covered={{ bottom: stops[Math.min(stop, MIDDLE_STOP)] }}
         />
-        <DragSheet
-          tone={selection ? 'light' : 'dark'}
-          stops={stops}
-          stop={stop}
-          onRest={next => setDragged({ key: selection?.key, stop: next })}
-          heading={!selection && <AlertsHeading />}
-        >
-          {selection ? (
-            <Selected />
-          ) : (
-            <View style={styles.alerts}>
-              <AlertList />
-            </View>
-          )}
-        </DragSheet>
       </View>
-    </>
+      <DragSheet
+        tone={selection ? 'light' : 'dark'}
+        stops={stops}
+        stop={stop}
+        onRest={next => setDragged({ key: selection?.key, stop: next })}
+        heading={!selection && <AlertsHeading />}
+      >
+        {selection ? (
+          <Selected />
+        ) : (
+          <View style={styles.alerts}>
+            <AlertList />
+          </View>
+        )}
+      </DragSheet>
+    </View>
   );
 }
 
@@ -114,6 +124,6 @@ const styles = StyleSheet.create({
     paddingRight: space.md,
   },
   phase: { paddingHorizontal: space.sm },
-  stage: { flex: 1 },
+  fill: { flex: 1 },
   alerts: { flex: 1, paddingHorizontal: space.sm },
 });

@@ -13,7 +13,8 @@ const SceneContext = createContext(null);
 export const useScene = () => useContext(SceneContext);
 
 function selectionOf({ alertId, participantId, crowd, list }, { alerts, people, rows }) {
-  const alert = alerts.find(({ id }) => id === alertId);
+  // The rows come first, because they know whether an alert has been answered here.
+  const alert = [...rows.flatMap(row => row.alerts), ...alerts].find(({ id }) => id === alertId);
   if (alert) return { key: alertId, alert };
   const person = people.find(({ id }) => id === participantId);
   if (person) return { key: participantId, person };

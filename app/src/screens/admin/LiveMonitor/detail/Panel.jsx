@@ -9,6 +9,8 @@ import { t } from '../../../../i18n/index.js';
 import { colors, space } from '../../../../theme/index.js';
 import { useOpen } from '../../EventWatch/useOpen.js';
 
+const LONG_TITLE = 26;
+
 /** The heading and close button of whatever is open on the monitor. `look` is one of looks.js. */
 export function Panel({
   look: { icon: Icon, textColor },
@@ -35,8 +37,8 @@ export function Panel({
           <Text
             role="heading"
             aria-level={2}
-            variant={isWide ? 'title' : 'heading'}
-            numberOfLines={2}
+            variant={isWide && title.length < LONG_TITLE ? 'title' : 'heading'}
+            numberOfLines={3}
             maxFontSizeMultiplier={1.3}
           >
             {title}
@@ -90,6 +92,7 @@ const styles = StyleSheet.create({
     gap: space.sm,
     paddingLeft: space.xl,
     paddingRight: space.lg,
+    paddingBottom: space.xs,
   },
   words: { flex: 1, gap: 2 },
   label: { flexDirection: 'row', alignItems: 'center', gap: 6 },
