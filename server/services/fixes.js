@@ -32,7 +32,7 @@ function checkMayUpload(participant, now) {
 /** What the upload would make of the participant. Nothing is stored yet. */
 function weigh(ctx, before, { fixes: sent, hasMore }) {
   checkMayUpload(before, ctx.clock.now());
-  const fixes = readFixes(sent);
+  const fixes = readFixes(sent).filter(fix => fix.t >= before.earliestFixAt);
   const { state, watch, dueAt, happenings, keptFixes } = judge(ctx, before, {
     type: 'fixes',
     fixes,

@@ -10,10 +10,10 @@ import { changeParticipant, changeParticipantById, withParticipant } from './wat
 const OWN_FIELDS = ['id', 'participantId', 'kind', 'status', 'openedAt', 'lat', 'lon', 'placeName'];
 
 /** A position counts only from inside the participant's own window, and while consent stands. */
-function allowedPosition({ consentAt, watch, event }, { lat, lon, t }, now) {
+function allowedPosition({ consentAt, earliestFixAt, watch, event }, { lat, lon, t }, now) {
   if (!consentAt || watch.result || lat === undefined || lon === undefined) return null;
   const position = { lat, lon, t: t ? Date.parse(t) : now, accuracyM: 0 };
-  return isUsableFix(event.plan, position, now) ? position : null;
+  return position.t >= earliestFixAt && isUsableFix(event.plan, position, now) ? position : null;
 }
 
 function hearHelp(tx, participant, request) {
