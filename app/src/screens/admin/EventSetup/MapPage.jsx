@@ -2,7 +2,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { CourseMap } from '../../../components/map/CourseMap.jsx';
 import { Tone } from '../../../components/Tone.jsx';
 import { useIsWide } from '../../../components/useIsWide.js';
-import { colors, corners, space } from '../../../theme/index.js';
+import { colors, corners, sizes, space } from '../../../theme/index.js';
 import { BackButton } from './BackButton.jsx';
 
 const UNDER_THE_PANEL = { bottom: corners.sheet };
@@ -46,9 +46,17 @@ const styles = StyleSheet.create({
     paddingRight: space.md,
     paddingBottom: space.xxl,
   },
-  map: { flex: 9, overflow: 'hidden', backgroundColor: colors.panel },
+  map: { flex: 9, minHeight: corners.sheet, overflow: 'hidden', backgroundColor: colors.panel },
   wideMap: { marginRight: space.xs, borderRadius: corners.map },
-  overMap: { position: 'absolute', top: space.md, right: space.md, maxWidth: '75%' },
+  // Between the back button and the map's own.
+  overMap: {
+    position: 'absolute',
+    top: space.md,
+    right: sizes.touch + space.xl,
+    left: sizes.touch + space.xl,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
   back: { position: 'absolute', top: space.md, left: space.md },
   // The map has no height of its own, so it is the one that gives way to the keyboard.
   panel: {

@@ -15,7 +15,7 @@ import { colors, corners, faded, sizes, space } from '../../../../theme/index.js
 import { formatSpot, inCourseOrder } from '../courseRuler.js';
 import { Group } from '../Group.jsx';
 import { LayoutWarnings } from '../LayoutWarnings.jsx';
-import { PLACE_TYPES, typeOf } from './placeKinds.js';
+import { PLACE_TYPES } from './placeKinds.js';
 
 const TYPE_ICONS = { checkpoint: MapPin, post: Tent, zone: TriangleAlert };
 const CHECKPOINT_ICONS = { start: Play, aid: CupSoda, finish: Flag };
@@ -70,7 +70,9 @@ export function PlaceList({ layout, places, ruler, onAdd, onEdit }) {
       </Group>
       <LayoutWarnings layout={layout} />
       {Object.keys(PLACE_TYPES).map(type => {
-        const members = ordered.filter(({ kind }) => typeOf(kind) === type);
+        const members = PLACE_TYPES[type].kinds.flatMap(kind =>
+          ordered.filter(place => place.kind === kind),
+        );
         return (
           <Group
             key={type}
