@@ -179,3 +179,18 @@ test.describe('with more alerts than fit', () => {
     expect(await seriousAxeFindings(page)).toEqual([]);
   });
 });
+
+test('HQ is told when the browser has blocked its sound', async ({ page, server }) => {
+  // Playwright's own calls count as gestures, so the test stops the audio as the browser would.
+  await page.addInitScript(() => {
+    const construct = Audio => (window.audio = new Audio());
+    window.AudioContext = new Proxy(AudioContext, { construct });
+  });
+  await watchAnaRide(page, server);
+
+  await page.evaluate(() => window.audio.suspend());
+  await expect(page.getByText('Sound is blocked')).toBeVisible();
+  await button(page, 'Turn on').click();
+
+  await expect(page.getByText('Sound on')).toBeVisible();
+});

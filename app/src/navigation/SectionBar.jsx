@@ -16,6 +16,8 @@ import { t } from '../i18n/index.js';
 import { colors, corners, sizes, space } from '../theme/index.js';
 import { useEventId } from './eventId.js';
 
+const LARGEST_BADGE = 99;
+
 const ICONS = {
   Monitor: MapIcon,
   RollCall: ListChecks,
@@ -48,7 +50,7 @@ function Item({ icon: Icon, label, alertCount = 0, isCurrent = false, onPress })
       {alertCount > 0 && (
         <View style={styles.badge}>
           <Text maxFontSizeMultiplier={1.1} style={styles.label}>
-            {alertCount}
+            {alertCount > LARGEST_BADGE ? `${LARGEST_BADGE}+` : alertCount}
           </Text>
         </View>
       )}

@@ -7,12 +7,12 @@ import { formatPerson } from '../../../i18n/format.js';
 import { t } from '../../../i18n/index.js';
 import { useEventId } from '../../../navigation/eventId.js';
 import { callKeyOf, describeRow, mostSeriousOf } from './calls.js';
-import { useAlertRows, useEventPhase, useUnnoticedChildren, useWatch } from './watchHooks.js';
+import { useEventPhase, useUnnoticedChildren, useWatch } from './watchHooks.js';
 
 const TELL_AGAIN_MS = 10 * SECOND_MS;
 
 function useAlarmTitle() {
-  const rows = useAlertRows().filter(row => row.isSounding);
+  const rows = useWatch().rows.filter(row => row.isSounding);
   const children = useUnnoticedChildren();
   const count = rows.length + children.length;
   if (count === 0) return null;

@@ -15,13 +15,7 @@ import { isUnattendedHelp } from './alertRows.js';
 import { Banner } from './Banner.jsx';
 import { describeGuardian, describeRow, mostSeriousOf } from './calls.js';
 import { useOpen } from './useOpen.js';
-import {
-  useAlertRows,
-  useEventPhase,
-  useIsSoundBlocked,
-  useUnnoticedChildren,
-  useWatch,
-} from './watchHooks.js';
+import { useEventPhase, useIsSoundBlocked, useUnnoticedChildren, useWatch } from './watchHooks.js';
 
 const andMore = ({ length }) => length > 1 && t('monitor.andMore', { count: length - 1 });
 
@@ -55,8 +49,8 @@ function useAlertBanner() {
   const { name, params } = useRoute();
   const open = useOpen();
   const isListInSight = useIsWide() && name === 'Monitor';
-  const rows = useAlertRows()
-    .filter(row => row.isSounding || isUnattendedHelp(row.alerts[0]))
+  const rows = useWatch()
+    .rows.filter(row => row.isSounding || isUnattendedHelp(row.alerts[0]))
     .filter(row => row.key !== params?.alertId);
   if (isListInSight || rows.length === 0) return null;
 

@@ -47,12 +47,13 @@ const Drawings = memo(function Drawings({ filter, hasProfile, top, right, bottom
   const { layout, people, rows, responders, now } = useScene();
   const open = useOpen();
   const focus = useMapFocus();
+  const pins = pinsOf(rows, focus.selectedId);
   const dots = dotsOf(people, {
+    pins,
     matches: matching(people, filter),
     selectedId: focus.selectedId,
     now,
   });
-  const pins = pinsOf(rows);
 
   return (
     <>
@@ -63,7 +64,7 @@ const Drawings = memo(function Drawings({ filter, hasProfile, top, right, bottom
         responders={responderPinsOf(responders, now)}
         padding={{ top, right, bottom }}
         onDotPress={id => open.participant(people.find(person => person.id === id))}
-        onAlertPress={id => open.alert(pins.find(pin => pin.id === id))}
+        onAlertPress={id => open.row(pins.find(pin => pin.id === id).row)}
         {...focus}
       />
       {hasProfile && (

@@ -1,7 +1,7 @@
 import { SECOND_MS } from '@lanterne/shared/constants';
 import { createContext, useContext } from 'react';
 import { useNow } from '../../../data/runtimeHooks.js';
-import { useAlertRows } from '../EventWatch/watchHooks.js';
+import { useWatch } from '../EventWatch/watchHooks.js';
 import { isList, peopleOf } from './field.js';
 
 // The feed redraws a moving field each second. This is for ageing one that has gone quiet.
@@ -25,7 +25,7 @@ function selectionOf({ alertId, participantId, crowd, list }, { alerts, people, 
 
 export function SceneProvider({ records, params, children }) {
   const now = useNow(AGE_EVERY_MS);
-  const scene = { ...records, now, rows: useAlertRows(), people: peopleOf(records, now) };
+  const scene = { ...records, now, rows: useWatch().rows, people: peopleOf(records, now) };
   return (
     <SceneContext value={{ ...scene, selection: selectionOf(params, scene) }}>
       {children}

@@ -6,8 +6,9 @@ import {
   sampleWindow,
 } from '../../../../../dev/standIns/records.js';
 import { sampleEntrant } from '../../../../test/organizer.js';
+import { alertRowsOf } from '../EventWatch/alertRows.js';
 import { CONCERNS_LIST, countsOf, peopleIn, peopleOf } from './field.js';
-import { dotsOf } from './mapContent.js';
+import { dotsOf, pinsOf } from './mapContent.js';
 import { describeConcerns } from './words.js';
 
 const now = SAMPLE_START + HOUR_MS;
@@ -88,19 +89,48 @@ describe('dots', () => {
   it('look old once their fix is', () => {
     const people = sort([rider({ lastFixAt: ago(1) }), rider({ lastFixAt: ago(2) })]);
 
-    expect(dotsOf(people, { matches: people, now }).map(dot => dot.isOld)).toEqual([false, true]);
+    expect(dotsOf(people, { matches: people, pins: [], now }).map(dot => dot.isOld)).toEqual([
+      false,
+      true,
+    ]);
   });
 
   it('show someone who has stopped, whatever the filter', () => {
     const people = sort([rider({ bib: '1' }), rider({ bib: '2', state: 'stopped' })]);
 
-    expect(dotsOf(people, { matches: [], now }).map(dot => dot.bib)).toEqual(['2']);
+    expect(dotsOf(people, { matches: [], pins: [], now }).map(dot => dot.bib)).toEqual(['2']);
   });
 
   it('show the last position of someone whose alert has none', () => {
     const child = rider({ state: 'alerting' });
     const alerts = [sampleAlert(now, { participantId: child.id, lat: null, lon: null })];
 
-    expect(dotsOf(sort([child], { alerts }), { matches: [], now })).toHaveLength(1);
+    expect(dotsOf(sort([child], { alerts }), { matches: [], pins: [], now })).toHaveLength(1);
+  });
+});
+
+describe('a dead zone on the map', () => {
+  const field = ['1', '2', '3'].map(bib => rider({ bib, state: 'alerting' }));
+  const alerts = field.map(participant =>
+    sampleAlert(now, {
+      id: participant.bib,
+      kind: 'signal_lost',
+      participantId: participant.id,
+      participant,
+    }),
+  );
+
+  function drawn(selectedId) {
+    const pins = pinsOf(alertRowsOf(alerts), selectedId);
+    const dots = dotsOf(sort(field, { alerts }), { matches: [], pins, now });
+    return { pins: pins.map(({ bib }) => bib), dots: dots.map(({ bib }) => bib) };
+  }
+
+  it('has one pin, and a dot for everyone else', () => {
+    expect(drawn()).toEqual({ pins: ['1 +2'], dots: ['2', '3'] });
+  });
+
+  it('gives the pin to whoever is selected', () => {
+    expect(drawn('3')).toEqual({ pins: ['3'], dots: ['1', '2'] });
   });
 });
