@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@lanterne/shared/constants';
 import { describe, expect, test } from 'vitest';
 import { openFeed } from '../../dev/openFeed.js';
 import { createTestEvent, pointAt } from '../../dev/testEvent.js';
@@ -94,6 +95,18 @@ describe.each([
       lat: null,
       placeName: null,
     });
+  });
+
+  test('a fix taken meanwhile is not stored under a later consent', async () => {
+    const { minor, recordForm, confirm, hq } = await withdrawnScene();
+    await server.pass(MINUTE_MS);
+    const unconsented = minor.fix();
+    await server.pass(MINUTE_MS);
+    await recordForm({ isSignedSince: true });
+    await confirm();
+    await minor.upload([unconsented, minor.fix()]);
+    const newest = (await hq('listFixes')).body.slice(-2).map(({ seq }) => seq);
+    expect(newest).toEqual([unconsented.seq - 1, unconsented.seq + 1]);
   });
 
   test('a new consent needs a new confirmation from the minor', async () => {
