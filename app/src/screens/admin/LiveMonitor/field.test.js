@@ -1,4 +1,4 @@
-import { HOUR_MS, MINUTE_MS } from '@lanterne/shared/constants';
+import { HOUR_MS, MINUTE_MS, PARTICIPANT_STATES } from '@lanterne/shared/constants';
 import {
   iso,
   SAMPLE_START,
@@ -64,18 +64,8 @@ describe('keep an eye on', () => {
 });
 
 it('counts everyone on the roster once', () => {
-  const states = [
-    'registered',
-    'waiting',
-    'tracking',
-    'stopped',
-    'alerting',
-    'finished',
-    'withdrawn',
-    'ended',
-  ];
   const field = [
-    ...states.map(state => rider({ state })),
+    ...PARTICIPANT_STATES.map(state => rider({ state })),
     rider({ state: 'waiting', untracked: 'reopened' }),
     rider({ lastFixAt: ago(11) }),
   ];
