@@ -23,6 +23,8 @@ export default {
   resolver: 'react-native-reanimated/jest/resolver',
   roots: ['app', 'dev', 'e2e/phone', 'packages'],
   testMatch: ['<rootDir>/{app,e2e/phone}/**/*.test.{js,jsx}'],
+  // Each worker's server holds connections, and PostgreSQL allows 100 by default.
+  maxWorkers: 3,
   testTimeout: 60_000,
   transform: { '\\.(m?js|jsx|tsx?)$': ['babel-jest', { configFile }] },
   transformIgnorePatterns: [`node_modules/(?!(${UNCOMPILED.join('|')})/)`],

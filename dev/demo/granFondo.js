@@ -95,7 +95,7 @@ export async function startGranFondo(server, fieldSize) {
   return {
     ...event,
     phones,
-    previewFromM: 0.61 * event.course.lengthM,
+    previewFromM: 0.64 * event.course.lengthM,
     spareBibs: SPARE_BIBS,
     spareStaff,
   };

@@ -61,7 +61,8 @@ export function formatDistance(metres) {
 export const formatBattery = level =>
   level == null ? t('common.none') : t('common.units.percent', { value: Math.round(level * 100) });
 
-export const formatCount = count => count.toLocaleString('en-US');
+const COUNTS = new Intl.NumberFormat('en-US');
+export const formatCount = count => COUNTS.format(count);
 
 export const formatCoordinates = ({ lat, lon }) => `${lat.toFixed(5)}, ${lon.toFixed(5)}`;
 

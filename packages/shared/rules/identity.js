@@ -54,6 +54,14 @@ export const bibKey = bib =>
 /** The form in which event and staff codes are stored. */
 export const codeKey = code => code.normalize('NFKC').toUpperCase().replace(/[\s-]/g, '');
 
+// A search runs over the whole roster at each key, so each name is taken apart only once.
+const searchableNames = new Map();
+
+function searchable(name) {
+  if (!searchableNames.has(name)) searchableNames.set(name, wordsOf(name).join(''));
+  return searchableNames.get(name);
+}
+
 /** The people whose bib starts with, or whose name holds, what was typed. An exact bib comes first. */
 export function searchPeople(people, typed) {
   const [bib, words] = [bibKey(typed), wordsOf(typed)];
@@ -61,7 +69,7 @@ export function searchPeople(people, typed) {
   const isExact = person => Number(bibKey(person.bib) === bib);
   return people
     .filter(person => {
-      const name = wordsOf(person.name).join('');
+      const name = searchable(person.name);
       return bibKey(person.bib).startsWith(bib) || words.every(word => name.includes(word));
     })
     .sort((a, b) => isExact(b) - isExact(a));
