@@ -1,6 +1,7 @@
 // Repositories speak camelCase, and tables snake_case. `db` is the pool or a transaction's client.
+import { memoize, zipObject } from 'es-toolkit';
 
-const toCamel = name => name.replace(/_(.)/g, (_match, letter) => letter.toUpperCase());
+const toCamel = memoize(name => name.replace(/_(.)/g, (_match, letter) => letter.toUpperCase()));
 const toColumn = key => `"${key.replace(/[A-Z]/g, letter => `_${letter.toLowerCase()}`)}"`;
 
 /** `sql` is the text, or `{ name, text }` for a statement that is worth preparing. */
@@ -8,7 +9,7 @@ export async function queryRows(db, sql, values) {
   const statement = typeof sql === 'string' ? { text: sql } : sql;
   const { fields, rows } = await db.query({ ...statement, values, rowMode: 'array' });
   const keys = fields.map(field => toCamel(field.name));
-  return rows.map(row => Object.fromEntries(keys.map((key, index) => [key, row[index]])));
+  return rows.map(row => zipObject(keys, row));
 }
 
 export const queryRow = async (db, sql, values) => (await queryRows(db, sql, values))[0] ?? null;

@@ -1,4 +1,16 @@
+import { createLookup } from '../db/lookup.js';
 import { queryRow, queryRows } from '../db/query.js';
+
+/** Just what an upload needs of a participant, or null if they have an unclosed alert. */
+export const findUploader = createLookup('id', {
+  name: 'findUploaders',
+  text: `SELECT id, version, event_id, is_minor, guardian_consent, consent_at, declined_at,
+           earliest_fix_at, is_bib_locked, battery, next_seq, dropped_fixes, state, watch, due_at,
+           (SELECT version FROM events WHERE id = event_id) AS event_version, NULL AS alert
+         FROM participants
+         WHERE id = ANY($1) AND NOT EXISTS (
+           SELECT FROM alerts WHERE participant_id = participants.id AND closed_at IS NULL)`,
+});
 
 /**
  * Stores an upload's fixes and what they changed in one statement, unless the participant has

@@ -1,14 +1,18 @@
 import { ApiError, fix as fixSchema } from '@lanterne/shared/api';
+import { MINUTE_MS } from '@lanterne/shared/constants';
 import { inTransaction } from '../db/transaction.js';
 import { currentDate, toDate } from '../lib/dates.js';
 import { conflict } from '../lib/refusals.js';
 import { tellHq } from '../realtime/publish.js';
 import { armEvent } from '../repositories/events.js';
-import { saveUpload } from '../repositories/fixes.js';
+import { findUploader, saveUpload } from '../repositories/fixes.js';
 import { liveView } from '../views/participant.js';
 import { rideView } from '../views/ride.js';
 import { actOnHappenings, followWithAlert } from './alarms.js';
-import { announce, isOverFor, judge, loadParticipant, withParticipant } from './watch.js';
+import { loadEvent } from './loadEvent.js';
+import { announce, isOverFor, judge, withEvent, withParticipant } from './watch.js';
+
+const RENEW_WITHIN_MS = MINUTE_MS;
 
 function readFixes(sent) {
   return sent
@@ -51,19 +55,26 @@ function weigh(ctx, before, { fixes: sent, hasMore }) {
     lastContactAt: currentDate(ctx),
     isBibLocked: before.isBibLocked || keptFixes.length > 0,
   };
-  const isRoutine = happenings.length === 0 && state === before.state && !before.alert;
-  return { after, keptFixes, happenings, dropped, isRoutine };
+  return { after, keptFixes, happenings, dropped };
 }
+
+/**
+ * Each upload puts the deadline for silence off. A look that comes early does no harm, and leaving
+ * the indexed column alone lets PostgreSQL rewrite the row without touching any index.
+ */
+const mayKeepDeadline = (stored, wanted, now) => stored <= wanted && stored - now > RENEW_WITHIN_MS;
 
 /** Nearly every upload only moves a dot, and is one statement with no lock. Null if this is not one. */
 async function storeIfRoutine(ctx, id, upload) {
-  const { after, keptFixes, dropped, isRoutine } = weigh(
-    ctx,
-    await loadParticipant(ctx, id),
-    upload,
-  );
-  const version = isRoutine && (await saveUpload(ctx.db, after, keptFixes));
-  return version ? { participant: { ...after, version }, dropped } : null;
+  const row = await findUploader(ctx.db, id);
+  if (!row) return null;
+  const before = withEvent(row, await loadEvent(ctx, row.eventId, row.eventVersion));
+  const { after, keptFixes, happenings, dropped } = weigh(ctx, before, upload);
+  if (happenings.length > 0 || after.state !== before.state) return null;
+
+  if (mayKeepDeadline(before.dueAt, after.dueAt, ctx.clock.now())) after.dueAt = before.dueAt;
+  const version = await saveUpload(ctx.db, after, keptFixes);
+  return version && { participant: { ...after, version }, dropped };
 }
 
 function storeUnderLock(ctx, id, upload) {
