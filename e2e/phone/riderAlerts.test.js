@@ -1,6 +1,7 @@
 import { HOUR_MS, MINUTE_MS, PROMPT_MS, SECOND_MS } from '@lanterne/shared/constants';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { holdHelp, press } from '../../app/test/touches.js';
+import { createRecordingPushGateway } from '../../dev/standIns/pushGateway.js';
 import { withRealServer } from './realServer.js';
 import { joinNewEvent } from './riderSteps.js';
 
@@ -52,6 +53,21 @@ test('with the socket down, the stop check arrives and is answered from its noti
 
   await waitFor(() => expect(phone.log.spoken.at(-1).text).toBe('OK received.'));
   expect(await seenByHq()).toMatchObject({ state: 'tracking' });
+});
+
+test("the server's push brings the stop check to a phone that hears nothing else", async () => {
+  const push = createRecordingPushGateway();
+  const { participant, rideTo, stand, setNetwork, restart } = await joinNewEvent(server);
+  await restart({ push });
+  await rideTo(1000);
+  await stand(4 * MINUTE_MS);
+  await setNetwork('offline');
+  await stand(MINUTE_MS);
+
+  const { payload } = (await server.pushes()).findLast(({ userId }) => userId === participant.id);
+  await act(() => push.deliver(payload));
+
+  expect(screen.getByText('Stopped – are you OK?')).toBeOnTheScreen();
 });
 
 test('moving on answers the stop check with no touch', async () => {

@@ -47,8 +47,8 @@ export function carry(server, phone, runtime) {
     stand: ms => travel(ms, 0),
     rideTo: metres => travel(((metres - alongM) / RIDING_MPS) * SECOND_MS, RIDING_MPS),
     setNetwork: condition => act(() => phone.network.set(condition)),
-    async restart() {
-      ({ ride } = await renderApp(phone));
+    async restart(devices) {
+      ({ ride } = await renderApp(phone, devices));
     },
   };
 }

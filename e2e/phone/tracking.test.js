@@ -69,6 +69,12 @@ test('acceptance 11: at the end the state is ended, and no further fix is accept
   expect(await storedFixes()).toHaveLength(11);
 });
 
+test('signing in inside the window says only that tracking is on', async () => {
+  const { phone, rideTo } = await joinNewEvent(server);
+  await rideTo(100);
+  expect(phone.log.spoken).toMatchObject([{ text: expect.stringMatching(/^Tracking is on/) }]);
+});
+
 test('a start that HQ puts back stops tracking until the new opening', async () => {
   const { event, phone, stand } = await joinNewEvent(server, { startsInMs: 10 * MINUTE_MS });
   await stand(20 * SECOND_MS);

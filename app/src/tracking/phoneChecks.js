@@ -45,6 +45,11 @@ export function createPhoneChecks(devices) {
     /** Undefined until the system has answered. */
     isLocationAllowed: () => results.location,
     checkLocation: () => check('location'),
+    /** Takes back a check's answer until it has answered again. */
+    redo(name) {
+      delete results[name];
+      return check(name);
+    },
     checkAll: () => Promise.all(names.map(check)),
     mend: async name => checks[name].mend?.(),
     async testVoice(text) {

@@ -14,6 +14,7 @@ const PROBLEMS = {
 export function createReadiness({ devices }, { memory, caller, mayReport }) {
   const checks = createPhoneChecks(devices);
   let reported = null;
+  let checkedPhase = null;
 
   async function report() {
     const failing = checks.failing();
@@ -32,6 +33,15 @@ export function createReadiness({ devices }, { memory, caller, mayReport }) {
 
   return {
     ...checks,
+    /**
+     * No event tells of a permission granted on Consent, so a failure found in one phase is not
+     * believed in the next. Gives the checks that it has started again.
+     */
+    enter(phase) {
+      if (phase === checkedPhase) return [];
+      checkedPhase = phase;
+      return checks.failing().map(checks.redo);
+    },
     report: pacer.run,
     reportAgain() {
       reported = null;

@@ -36,6 +36,27 @@ test('a speech engine that never answers does not hold tracking up', async () =>
   expect(backend.records.fixes).toHaveLength(3);
 });
 
+describe.each(['online', 'no_socket'])('permissions granted on Consent, %s', link => {
+  async function agreeInsideTheWindow() {
+    const unasked = { location: 'unasked', areNoticesAllowed: false };
+    const pocket = await createPocket({ hasConsent: false, ...unasked });
+    await pocket.setNetwork(link);
+    Object.assign(pocket.phone.settings, { location: 'always', areNoticesAllowed: true });
+    await pocket.after(() => pocket.ride.giveConsent({}));
+    return pocket;
+  }
+
+  test('are not called missing', async () => {
+    const { heard } = await agreeInsideTheWindow();
+    expect(heard()).toEqual(['Tracking is on. You can put your phone away.']);
+  });
+
+  test('are not reported to HQ as a problem', async () => {
+    const { backend } = await agreeInsideTheWindow();
+    expect(backend.bodiesOf('reportPhone')).toMatchObject([{ problems: [] }]);
+  });
+});
+
 describe('permission revoked in mid-ride', () => {
   async function revoke() {
     const pocket = await createRidingPocket();

@@ -72,8 +72,7 @@ export function createRide(runtime) {
       try {
         await call(...args);
       } finally {
-        status.update();
-        on(wake)();
+        Promise.all([steer(parts, status, clock), wake()]).catch(devices.crashReports.report);
       }
     };
   const own = fields => ({ id: memory.get().participant.id, ...fields });

@@ -13,9 +13,10 @@ function forgetPositions({ buffer, recorder, uploader }, { phase, ride }, now) {
 
 /** Brings the socket, the voice, GPS and the buffer in line with the ride. Safe to repeat. */
 export async function steer(parts, status, clock) {
-  const { memory, feed, announcer, gps, watchdog } = parts;
+  const { memory, feed, readiness, announcer, gps, watchdog } = parts;
   if (!memory.get()) return;
   feed.follow();
+  const rechecks = readiness.enter(parts.phase());
 
   const now = clock.now();
   const current = status.update();
@@ -28,6 +29,7 @@ export async function steer(parts, status, clock) {
     !isEndInDoubt && gps.follow({ ...current, isAllowed: signal.isLocationAllowed }),
     isTracking ? watchdog.postpone(Date.parse(current.event.endAt) - now) : watchdog.cancel(),
     phase !== 'open' && forgetPositions(parts, current, now),
+    ...rechecks.map(recheck => recheck.then(() => steer(parts, status, clock))),
   ]);
   status.update();
 }
