@@ -7,7 +7,7 @@ import { Confirm } from '../../../components/Confirm.jsx';
 import { Row } from '../../../components/Row.jsx';
 import { Sheet } from '../../../components/Sheet.jsx';
 import { Text } from '../../../components/Text.jsx';
-import { formatDayAndTime, formatPerson } from '../../../i18n/format.js';
+import { formatDayAndTime, formatPerson, joinFacts } from '../../../i18n/format.js';
 import { t } from '../../../i18n/index.js';
 import { Calls } from './Calls.jsx';
 import { ReadinessSheet, summarizeReadiness } from './ReadinessSheet.jsx';
@@ -23,7 +23,11 @@ export function MenuSheet({ onClose }) {
   const mayLeave = !signedOutBy && !DONE_STATES.includes(phase);
 
   return (
-    <Sheet label={event.name} title={formatPerson(participant)} onClose={onClose}>
+    <Sheet
+      label={joinFacts(participant.group, event.name)}
+      title={formatPerson(participant)}
+      onClose={onClose}
+    >
       <Text color="muted">
         {t('ride.menu.window', {
           from: formatDayAndTime(event.opensAt, event),

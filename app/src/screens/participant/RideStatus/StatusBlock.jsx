@@ -40,7 +40,11 @@ export function StatusBlock({ status, onOpen }) {
 
   return (
     <View onLayout={fit.onAreaLayout} style={styles.area}>
-      <View key={fit.tryKey} onLayout={fit.onContentLayout} style={[styles.stack, styles.centred]}>
+      <View
+        key={fit.tryKey}
+        onLayout={fit.onContentLayout}
+        style={[styles.stack, styles.centred, !step.isSmall && styles.roomy]}
+      >
         <View style={step.isInline ? styles.inline : styles.stack}>
           <Icon aria-hidden size={step.icon} color={tone[isInDoubt ? 'signal' : textColor]} />
           <Text
@@ -77,6 +81,7 @@ const styles = StyleSheet.create({
   area: { flex: 1, overflow: 'hidden' },
   // Unlike centring by the parent, this never pushes the title out of the top.
   centred: { marginVertical: 'auto' },
+  roomy: { paddingVertical: space.sm },
   stack: { gap: space.sm },
   inline: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   title: { flexShrink: 1 },

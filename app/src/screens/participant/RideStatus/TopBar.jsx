@@ -8,6 +8,9 @@ import { Text } from '../../../components/Text.jsx';
 import { t } from '../../../i18n/index.js';
 import { space } from '../../../theme/index.js';
 
+// A longer bib in large type would leave no room for the group.
+const LONGEST_LARGE_BIB = 4;
+
 export function TopBar({ status: { participant, readiness }, onOpen }) {
   const isMute = readiness.some(({ name, isPassed }) => name === 'voice' && !isPassed);
 
@@ -16,7 +19,7 @@ export function TopBar({ status: { participant, readiness }, onOpen }) {
       <View style={styles.rider}>
         <Text
           aria-label={t('ride.bib', { bib: participant.bib })}
-          variant="display"
+          variant={participant.bib.length > LONGEST_LARGE_BIB ? 'heading' : 'display'}
           numberOfLines={1}
           maxFontSizeMultiplier={1.2}
           style={styles.bib}
