@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { expect } from '@playwright/test';
 import { createTestEvent } from '../../dev/testEvent.js';
 import { openHq, seriousAxeFindings, test } from './fixtures.js';
+import { chooseFile } from './setupSteps.js';
 
 const HEADER = 'bib,name,group,phone,minor';
 const FIVE_ROWS = `${HEADER}
@@ -18,13 +19,7 @@ async function openRoster(page, server, csv) {
   return event;
 }
 
-async function importFile(page, csv) {
-  const choosing = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: 'Import CSV' }).click();
-  await (
-    await choosing
-  ).setFiles({ name: 'entries.csv', mimeType: 'text/csv', buffer: Buffer.from(csv) });
-}
+const importFile = (page, csv) => chooseFile(page, 'Import CSV', 'entries.csv', csv);
 
 test('acceptance 2: of five rows with a shared bib, four are added and the duplicate is reported', async ({
   page,

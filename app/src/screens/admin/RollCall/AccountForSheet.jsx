@@ -3,14 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button.jsx';
 import { FormField } from '../../../components/form/FormField.jsx';
 import { useCheckedForm } from '../../../components/form/useCheckedForm.js';
-import { Notice } from '../../../components/Notice.jsx';
-import { Sheet } from '../../../components/Sheet.jsx';
 import { Text } from '../../../components/Text.jsx';
 import { useAccountForMutation } from '../../../data/fieldApi.js';
 import { formatPerson } from '../../../i18n/format.js';
 import { t } from '../../../i18n/index.js';
 import { useEventId } from '../../../navigation/eventId.js';
 import { space } from '../../../theme/index.js';
+import { FormSheet } from '../Events/FormSheet.jsx';
 
 const MOST_NAMED = 12;
 // The server saves them one by one, and a whole field in one request could outlast its time limit.
@@ -46,24 +45,12 @@ export function AccountForSheet({ people, onSaved, onClose }) {
   });
   const write = note => form.setValue('note', note, { shouldValidate: true });
 
-  const footer = (
-    <>
-      <Notice text={form.problem} />
-      <Button
-        isLarge
-        kind="action"
-        label={t('rollCall.account.submit')}
-        isBusy={form.isBusy}
-        onPress={form.submit}
-      />
-    </>
-  );
   return (
-    <Sheet
+    <FormSheet
       label={t('common.sections.RollCall')}
       title={t('rollCall.account.title', { count: people.length, name: people[0].name })}
-      hasChanges={form.hasChanges}
-      footer={footer}
+      form={form}
+      submitLabel={t('rollCall.account.submit')}
       onClose={onClose}
     >
       <Text color="muted">{namesOf(people)}</Text>
@@ -73,7 +60,7 @@ export function AccountForSheet({ people, onSaved, onClose }) {
           <Button key={note} label={note} onPress={() => write(note)} style={styles.grow} />
         ))}
       </View>
-    </Sheet>
+    </FormSheet>
   );
 }
 

@@ -33,8 +33,9 @@ export function AddSheet({ event, onClose }) {
       label={t('common.sections.Roster')}
       title={t('roster.add.title')}
       submitLabel={t('roster.add.submit')}
-      notice={added && !form.hasChanges && <Notice color="good" text={addedWords(added)} />}
       onClose={onClose}
-    />
+    >
+      {added && !form.hasChanges && <Notice color="good" text={addedWords(added)} />}
+    </DetailsSheet>
   );
 }

@@ -1,16 +1,13 @@
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../../components/Button.jsx';
 import { FormField } from '../../../components/form/FormField.jsx';
 import { SegmentedField } from '../../../components/form/Segmented.jsx';
-import { Notice } from '../../../components/Notice.jsx';
-import { Sheet } from '../../../components/Sheet.jsx';
 import { t } from '../../../i18n/index.js';
 import { space } from '../../../theme/index.js';
+import { FormSheet } from '../Events/FormSheet.jsx';
 
-/** The form that adds or edits a participant. `notice` stays in sight, above the button. */
-export function DetailsSheet({ form, event, submitLabel, notice, ...sheet }) {
+/** The form that adds or edits a participant. Children go above its fields. */
+export function DetailsSheet({ form, event, ageNotice, children, ...sheet }) {
   const age = event.ageOfMajority;
-  const hasFieldErrors = Object.keys(form.formState.errors).length > 0;
   const textField = (name, next) => ({
     form,
     name,
@@ -23,21 +20,9 @@ export function DetailsSheet({ form, event, submitLabel, notice, ...sheet }) {
     onSubmitEditing: () => (next ? form.setFocus(next) : form.submit()),
   });
 
-  const footer = (
-    <>
-      {notice}
-      {!hasFieldErrors && <Notice text={form.problem} />}
-      <Button
-        isLarge
-        kind="action"
-        label={submitLabel}
-        isBusy={form.isBusy}
-        onPress={form.submit}
-      />
-    </>
-  );
   return (
-    <Sheet {...sheet} hasChanges={form.hasChanges} footer={footer}>
+    <FormSheet {...sheet} form={form}>
+      {children}
       <View style={styles.pair}>
         <FormField {...textField('bib', 'group')} autoCapitalize="characters" style={styles.half} />
         <FormField {...textField('group', 'name')} style={styles.half} />
@@ -57,8 +42,9 @@ export function DetailsSheet({ form, event, submitLabel, notice, ...sheet }) {
           { value: true, label: t('roster.form.minor', { age }) },
         ]}
       />
+      {ageNotice}
       <FormField {...textField('phone')} inputMode="tel" />
-    </Sheet>
+    </FormSheet>
   );
 }
 

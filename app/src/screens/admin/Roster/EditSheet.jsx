@@ -40,7 +40,7 @@ export function EditSheet({ participant, event, onClose }) {
       label={formatPerson(before)}
       title={t('roster.edit.title')}
       submitLabel={t(stopsTracking ? 'roster.edit.saveAndStop' : 'common.save')}
-      notice={
+      ageNotice={
         consequence && (
           <Notice
             color={stopsTracking ? 'warning' : 'accent'}
