@@ -4,7 +4,7 @@ import { AppProviders } from '../src/AppProviders.jsx';
 import { createBrowserDevices } from '../src/devices/browser/index.js';
 import { HqNavigator } from '../src/navigation/HqNavigator.jsx';
 import { createRuntime } from '../src/runtime.js';
-import './page.css';
+import './page.js';
 
 // Every setting is optional, so HQ opens without them and shows its own offline state.
 const settings = await fetch(routes.getSettings.path)

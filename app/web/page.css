@@ -1,5 +1,3 @@
-@import '@fontsource-variable/inter';
-
 html,
 body,
 #root {

@@ -2,7 +2,7 @@
 // The frame gives the app a window of a phone's size.
 import { createRoot } from 'react-dom/client';
 import { PhoneApp } from '../../app/src/PhoneApp.jsx';
-import '../../app/web/page.css';
+import '../../app/web/page.js';
 import { Controls } from './Controls.jsx';
 import { startPreviewPhone } from './previewPhone.js';
 

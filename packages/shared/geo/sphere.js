@@ -5,7 +5,7 @@ const RADIANS = Math.PI / 180;
 const METRES_PER_DEGREE = EARTH_RADIUS_M * RADIANS;
 
 /** Brings a longitude, or a difference of two, into -180 to 180. */
-export const wrapLon = degrees => degrees - 360 * Math.round(degrees / 360);
+const wrapLon = degrees => degrees - 360 * Math.round(degrees / 360);
 
 /** How much shorter a degree of longitude is here than at the equator. */
 export const lonScale = lat => Math.cos(lat * RADIANS);

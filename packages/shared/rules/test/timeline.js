@@ -7,7 +7,7 @@ const FIX_EVERY_S = 10;
 
 export const at = (x, y = 0) => fromMetres({ lat: 45, lon: 6 }, { x, y });
 
-export const STRAIGHT = [
+const STRAIGHT = [
   [0, 0],
   [10_000, 0],
 ];
