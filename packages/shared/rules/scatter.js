@@ -5,7 +5,7 @@ const sum = values => values.reduce((total, value) => total + value, 0);
 const mean = values => sum(values) / values.length;
 
 export function median(values) {
-  const sorted = [...values].sort((a, b) => a - b);
+  const sorted = new Float64Array(values).sort();
   const middle = (sorted.length - 1) / 2;
   return (sorted[Math.floor(middle)] + sorted[Math.ceil(middle)]) / 2;
 }
