@@ -110,5 +110,7 @@ test('the roster and its sheet have no serious accessibility findings', async ({
 
   await page.getByRole('button', { name: '김서연' }).click();
   await expect(page.getByRole('dialog', { name: '김서연' })).toBeVisible();
+  // A sheet that is still fading in has too little contrast.
+  await page.waitForFunction(() => document.getAnimations().length === 0);
   expect(await seriousAxeFindings(page)).toEqual([]);
 });
