@@ -13,8 +13,8 @@ import { useEventsQuery } from '../../data/eventsApi.js';
 import { useRuntime } from '../../data/runtimeHooks.js';
 import { t } from '../../i18n/index.js';
 import { space } from '../../theme/index.js';
+import { CreateEventSheet } from './Events/CreateEventSheet.jsx';
 import { EventList } from './Events/EventList.jsx';
-import { NewEventSheet } from './Events/NewEventSheet.jsx';
 import { Welcome } from './Events/Welcome.jsx';
 
 export function EventsScreen({ navigation }) {
@@ -62,7 +62,7 @@ export function EventsScreen({ navigation }) {
         }
       </Loaded>
       {isCreating && (
-        <NewEventSheet onCreated={handleCreated} onClose={() => setIsCreating(false)} />
+        <CreateEventSheet onCreated={handleCreated} onClose={() => setIsCreating(false)} />
       )}
     </Screen>
   );

@@ -1,7 +1,7 @@
 import { ApiError } from '@lanterne/shared/api';
 import { screen } from '@testing-library/react-native';
-import { openEvents, press, repliesFor, type } from './EventSetup/test/openSetup.js';
-import { sampleEvent } from './EventSetup/test/samples.js';
+import { openEvents, press, repliesFor, type } from '../../../test/openSetup.js';
+import { sampleEvent } from '../../../test/setupSamples.js';
 
 async function startNewEvent() {
   const event = sampleEvent();

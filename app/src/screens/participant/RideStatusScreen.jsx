@@ -3,13 +3,13 @@ import { StyleSheet } from 'react-native';
 import { Screen } from '../../components/Screen.jsx';
 import { useNudges } from '../../data/useNudges.js';
 import { sizes, space } from '../../theme/index.js';
-import { Calls } from './RideStatus/Calls.jsx';
 import { Facts } from './RideStatus/Facts.jsx';
 import { RiderButtons } from './RideStatus/RiderButtons.jsx';
 import { RideSheet } from './RideStatus/RideSheet.jsx';
 import { StatusBlock } from './RideStatus/StatusBlock.jsx';
 import { TopBar } from './RideStatus/TopBar.jsx';
-import { useRide } from './RideStatus/useRide.js';
+import { Calls } from './shared/Calls.jsx';
+import { useRide } from './shared/useRide.js';
 
 const CUT_OFF_PHASES = ['signed_out', 'no_consent'];
 

@@ -1,6 +1,6 @@
 import { distanceM } from '@lanterne/shared/geo';
+import { pointAt, sampleCourse } from '../../../../test/setupSamples.js';
 import { createRuler, formatSpot } from './courseRuler.js';
-import { pointAt, sampleCourse } from './test/samples.js';
 
 const straight = createRuler(sampleCourse());
 

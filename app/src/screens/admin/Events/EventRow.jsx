@@ -9,8 +9,8 @@ import { useIsWide } from '../../../components/useIsWide.js';
 import { formatCount, inEventZone, joinFacts } from '../../../i18n/format.js';
 import { t } from '../../../i18n/index.js';
 import { colors, corners, sizes, space } from '../../../theme/index.js';
-import { formatSpan } from './formatSpan.js';
-import { StatusChip, statusColors } from './StatusChip.jsx';
+import { formatSpan } from '../shared/formatSpan.js';
+import { StatusChip, statusColors } from '../shared/StatusChip.jsx';
 
 export function EventRow({ event, onPress }) {
   const isWide = useIsWide();

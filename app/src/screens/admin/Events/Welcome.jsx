@@ -10,7 +10,7 @@ import { Text } from '../../../components/Text.jsx';
 import { useIsWide } from '../../../components/useIsWide.js';
 import { t } from '../../../i18n/index.js';
 import { space } from '../../../theme/index.js';
-import { CoursePoster } from './CoursePoster.jsx';
+import { CoursePoster } from '../shared/CoursePoster.jsx';
 
 const NEEDS = { course: Route, roster: Users, invite: MessageSquareText };
 

@@ -1,12 +1,12 @@
 import { startBoardCategoryOf } from '@lanterne/shared/rules';
 import { joinFacts } from '../../../i18n/format.js';
 import { t } from '../../../i18n/index.js';
-import { Board } from './Board.jsx';
-import { BoardRow } from './BoardRow.jsx';
+import { Board } from './board/Board.jsx';
+import { BoardRow } from './board/BoardRow.jsx';
+import { lastFixColumn } from './board/columns.jsx';
+import { useBoard } from './board/useBoard.js';
 import { START_BOARD } from './categories.js';
-import { lastFixColumn } from './columns.jsx';
 import { GroupCover } from './GroupCover.jsx';
-import { useBoard } from './useBoard.js';
 import { Verdict } from './Verdict.jsx';
 import { startBoardVerdict } from './verdicts.js';
 import { WhereaboutsSheet } from './WhereaboutsSheet.jsx';

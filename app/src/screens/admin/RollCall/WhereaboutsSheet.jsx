@@ -3,7 +3,7 @@ import { CopyButton } from '../../../components/CopyButton.jsx';
 import { Row } from '../../../components/Row.jsx';
 import { formatCoordinates, joinFacts } from '../../../i18n/format.js';
 import { t } from '../../../i18n/index.js';
-import { PersonSheet } from '../Roster/PersonSheet.jsx';
+import { PersonSheet } from '../shared/PersonSheet.jsx';
 import { batteryWords, guardianOf, lastFixWords, whereaboutsOf } from './words.js';
 
 /** All that helps to find someone: whom to call, and where they last were. */

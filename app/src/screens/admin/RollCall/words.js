@@ -9,7 +9,7 @@ import {
   joinFacts,
 } from '../../../i18n/format.js';
 import { t } from '../../../i18n/index.js';
-import { lacksGuardianConsent, signInStepOf } from '../Roster/status.js';
+import { lacksGuardianConsent, signInStepOf } from '../shared/personStatus.js';
 import { TROUBLES } from './categories.js';
 
 export const batteryWords = ({ battery }) =>

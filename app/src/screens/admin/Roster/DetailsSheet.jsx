@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { FormField } from '../../../components/form/FormField.jsx';
 import { SegmentedField } from '../../../components/form/Segmented.jsx';
+import { SubmitSheet } from '../../../components/form/SubmitSheet.jsx';
 import { t } from '../../../i18n/index.js';
 import { space } from '../../../theme/index.js';
-import { FormSheet } from '../Events/FormSheet.jsx';
 
 /** The form that adds or edits a participant. Children go above its fields. */
 export function DetailsSheet({ form, event, ageNotice, children, ...sheet }) {
@@ -21,7 +21,7 @@ export function DetailsSheet({ form, event, ageNotice, children, ...sheet }) {
   });
 
   return (
-    <FormSheet {...sheet} form={form}>
+    <SubmitSheet {...sheet} form={form}>
       {children}
       <View style={styles.pair}>
         <FormField {...textField('bib', 'group')} autoCapitalize="characters" style={styles.half} />
@@ -44,7 +44,7 @@ export function DetailsSheet({ form, event, ageNotice, children, ...sheet }) {
       />
       {ageNotice}
       <FormField {...textField('phone')} inputMode="tel" />
-    </FormSheet>
+    </SubmitSheet>
   );
 }
 

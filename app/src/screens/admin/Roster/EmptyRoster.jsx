@@ -9,7 +9,7 @@ import { Text } from '../../../components/Text.jsx';
 import { formatCount } from '../../../i18n/format.js';
 import { t } from '../../../i18n/index.js';
 import { colors, corners, sizes, space } from '../../../theme/index.js';
-import { TemplateButton } from './TemplateButton.jsx';
+import { TemplateButton } from './importing/TemplateButton.jsx';
 
 const COLUMNS = ['bib', 'name', 'group', 'phone', 'minor'];
 

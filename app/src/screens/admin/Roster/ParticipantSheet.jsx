@@ -8,10 +8,10 @@ import { useRemoveParticipantMutation } from '../../../data/rosterApi.js';
 import { formatPerson } from '../../../i18n/format.js';
 import { t } from '../../../i18n/index.js';
 import { space } from '../../../theme/index.js';
-import { GuardianSection } from '../Guardian/GuardianSection.jsx';
-import { PositionsRow } from '../Guardian/PositionsRow.jsx';
+import { PersonSheet } from '../shared/PersonSheet.jsx';
 import { EditSheet } from './EditSheet.jsx';
-import { PersonSheet } from './PersonSheet.jsx';
+import { GuardianSection } from './guardian/GuardianSection.jsx';
+import { PositionsRow } from './PositionsRow.jsx';
 import { SignedInPhone } from './SignedInPhone.jsx';
 
 export function ParticipantSheet({ participant, status, event, onClose }) {

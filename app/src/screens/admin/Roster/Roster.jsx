@@ -6,14 +6,14 @@ import { Heading } from '../../../components/Heading.jsx';
 import { useIsWide } from '../../../components/useIsWide.js';
 import { useNow } from '../../../data/runtimeHooks.js';
 import { t } from '../../../i18n/index.js';
+import { statusFinder } from '../shared/personStatus.js';
 import { AddSheet } from './AddSheet.jsx';
 import { EmptyRoster } from './EmptyRoster.jsx';
-import { ImportOutcome } from './ImportOutcome.jsx';
+import { ImportOutcome } from './importing/ImportOutcome.jsx';
+import { TemplateButton } from './importing/TemplateButton.jsx';
+import { useRosterImport } from './importing/useRosterImport.js';
 import { ParticipantSheet } from './ParticipantSheet.jsx';
 import { RosterList } from './RosterList.jsx';
-import { statusFinder } from './status.js';
-import { TemplateButton } from './TemplateButton.jsx';
-import { useRosterImport } from './useRosterImport.js';
 
 const RECHECK_EVERY_MS = 10_000;
 

@@ -7,9 +7,9 @@ import { useListFilters } from '../../../components/table/useListFilters.js';
 import { formatPerson, joinFacts } from '../../../i18n/format.js';
 import { t } from '../../../i18n/index.js';
 import { stateColors } from '../../../theme/index.js';
-import { MinorsTools } from '../Guardian/MinorsTools.jsx';
+import { guardianWordsOf, lacksGuardianConsent } from '../shared/personStatus.js';
+import { MinorsTools } from './guardian/MinorsTools.jsx';
 import { rosterColumns } from './rosterColumns.jsx';
-import { guardianWordsOf, lacksGuardianConsent } from './status.js';
 
 const KINDS = {
   lacking_consent: { fits: lacksGuardianConsent, dot: stateColors.signalLost, isOfMinors: true },

@@ -1,7 +1,7 @@
 import { Cell } from '../../../components/table/Cell.jsx';
 import { bibColumn, nameColumn } from '../../../components/table/personColumns.jsx';
 import { t } from '../../../i18n/index.js';
-import { guardianWordsOf } from './status.js';
+import { guardianWordsOf } from '../shared/personStatus.js';
 
 const plainColumn = key => ({
   key,

@@ -9,7 +9,7 @@ import { Screen } from '../../../components/Screen.jsx';
 import { useRuntime } from '../../../data/runtimeHooks.js';
 import { t } from '../../../i18n/index.js';
 import { sizes, space } from '../../../theme/index.js';
-import { HelpPanel } from '../RideStatus/HelpPanel.jsx';
+import { HelpPanel } from './HelpPanel.jsx';
 import { LocationBlocked } from './LocationBlocked.jsx';
 import { SignOutButton } from './SignOutButton.jsx';
 import { Terms } from './Terms.jsx';

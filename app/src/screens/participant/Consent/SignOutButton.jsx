@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Button } from '../../../components/Button.jsx';
 import { t } from '../../../i18n/index.js';
-import { SignOutConfirm } from '../RideStatus/SignOutConfirm.jsx';
+import { SignOutConfirm } from '../shared/SignOutConfirm.jsx';
 
 export function SignOutButton() {
   const [isAsking, setIsAsking] = useState(false);

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
+import { DarkCard } from '../../../components/DarkCard.jsx';
 import { Figure } from '../../../components/Figure.jsx';
 import { Text } from '../../../components/Text.jsx';
 import { formatDate, formatTime } from '../../../i18n/format.js';
 import { t } from '../../../i18n/index.js';
 import { colors, corners, space, stateColors } from '../../../theme/index.js';
-import { DarkCard } from './DarkCard.jsx';
 
 /** The tracking window, with the time before the start drawn to scale beside the race. */
 export function WindowCard({ event }) {

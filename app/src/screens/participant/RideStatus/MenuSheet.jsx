@@ -9,10 +9,10 @@ import { Sheet } from '../../../components/Sheet.jsx';
 import { Text } from '../../../components/Text.jsx';
 import { formatDayAndTime, formatPerson, joinFacts } from '../../../i18n/format.js';
 import { t } from '../../../i18n/index.js';
-import { Calls } from './Calls.jsx';
+import { Calls } from '../shared/Calls.jsx';
+import { SignOutConfirm } from '../shared/SignOutConfirm.jsx';
+import { useRide } from '../shared/useRide.js';
 import { ReadinessSheet, summarizeReadiness } from './ReadinessSheet.jsx';
-import { SignOutConfirm } from './SignOutConfirm.jsx';
-import { useRide } from './useRide.js';
 
 /** Everything that is kept out of a moving rider's way. */
 export function MenuSheet({ onClose }) {

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { Tappable } from '../../../components/Tappable.jsx';
 import { useTone } from '../../../components/Tone.jsx';
 import { t } from '../../../i18n/index.js';
-import { bigButton, BigLabel } from './BigLabel.jsx';
+import { bigButton, BigLabel } from '../shared/BigLabel.jsx';
 
 /** Without `onPress` it only keeps its place: a pocket must not answer for a rider who is down. */
 export function OkButton({ hint, isQuiet, onPress }) {

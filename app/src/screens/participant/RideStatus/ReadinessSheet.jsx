@@ -14,7 +14,7 @@ import { Sheet } from '../../../components/Sheet.jsx';
 import { useAttempt } from '../../../components/useAttempt.js';
 import { t } from '../../../i18n/index.js';
 import { space, tones } from '../../../theme/index.js';
-import { useRide } from './useRide.js';
+import { useRide } from '../shared/useRide.js';
 
 const ICONS = {
   location: MapPin,

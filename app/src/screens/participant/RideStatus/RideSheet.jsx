@@ -1,7 +1,7 @@
+import { MistakeConfirm } from '../shared/MistakeConfirm.jsx';
+import { SignOutConfirm } from '../shared/SignOutConfirm.jsx';
 import { MenuSheet } from './MenuSheet.jsx';
-import { MistakeConfirm } from './MistakeConfirm.jsx';
 import { ReadinessSheet } from './ReadinessSheet.jsx';
-import { SignOutConfirm } from './SignOutConfirm.jsx';
 
 const SHEETS = {
   menu: MenuSheet,

@@ -4,8 +4,8 @@ import { Button } from '../../../components/Button.jsx';
 import { useRuntime } from '../../../data/runtimeHooks.js';
 import { t } from '../../../i18n/index.js';
 import { space } from '../../../theme/index.js';
-import { DeleteRouteButton } from '../Consent/DeleteRouteButton.jsx';
-import { HelpButton } from './HelpButton.jsx';
+import { HelpButton } from '../shared/HelpButton.jsx';
+import { DeleteRouteButton } from './DeleteRouteButton.jsx';
 import { OkButton } from './OkButton.jsx';
 
 function UpperButton({ status, onOpen }) {

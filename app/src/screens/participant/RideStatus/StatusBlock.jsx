@@ -3,11 +3,11 @@ import { Text } from '../../../components/Text.jsx';
 import { useTone } from '../../../components/Tone.jsx';
 import { useDevices } from '../../../data/runtimeHooks.js';
 import { corners, space, textStyles } from '../../../theme/index.js';
+import { headlineOf } from '../shared/headline.js';
+import { warningOf } from '../shared/warnings.js';
 import { Countdown } from './Countdown.jsx';
-import { headlineOf } from './headline.js';
 import { Remedy } from './Remedy.jsx';
 import { useFit } from './useFit.js';
-import { warningOf } from './warnings.js';
 
 // The screen never scrolls, so on a small phone or with large text the status gives way in steps.
 // `mostZoom` is how far the smaller words follow the phone's text size.

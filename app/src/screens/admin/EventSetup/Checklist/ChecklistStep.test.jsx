@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { openSetup, press } from '../test/openSetup.js';
-import { sampleChecklist, sampleEvent, sampleLayout } from '../test/samples.js';
+import { openSetup, press } from '../../../../../test/openSetup.js';
+import { sampleChecklist, sampleEvent, sampleLayout } from '../../../../../test/setupSamples.js';
 
 const MISSING = { isDone: false, count: 0 };
 

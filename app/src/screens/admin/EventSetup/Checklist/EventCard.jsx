@@ -7,9 +7,9 @@ import { useIsWide } from '../../../../components/useIsWide.js';
 import { formatKm, formatTime } from '../../../../i18n/format.js';
 import { t } from '../../../../i18n/index.js';
 import { colors, corners, space } from '../../../../theme/index.js';
-import { CourseDrawing } from '../../Events/CourseDrawing.jsx';
-import { formatSpan } from '../../Events/formatSpan.js';
-import { StatusChip } from '../../Events/StatusChip.jsx';
+import { CourseDrawing } from '../../shared/CourseDrawing.jsx';
+import { formatSpan } from '../../shared/formatSpan.js';
+import { StatusChip } from '../../shared/StatusChip.jsx';
 
 function Overview({ layout }) {
   if (layout.course) return <CourseMap layout={layout} />;

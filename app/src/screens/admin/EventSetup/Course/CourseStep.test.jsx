@@ -1,7 +1,12 @@
 import { MAX_GPX_BYTES } from '@lanterne/shared/constants';
 import { screen } from '@testing-library/react-native';
-import { openSetup, press, type } from '../test/openSetup.js';
-import { pointAt, sampleCheckpoint, sampleCourse, sampleLayout } from '../test/samples.js';
+import { openSetup, press, type } from '../../../../../test/openSetup.js';
+import {
+  pointAt,
+  sampleCheckpoint,
+  sampleCourse,
+  sampleLayout,
+} from '../../../../../test/setupSamples.js';
 
 const station = sampleCheckpoint('aid', 'Water', pointAt(2000));
 const fileOf = size => ({

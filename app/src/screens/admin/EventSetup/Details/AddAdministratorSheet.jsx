@@ -1,9 +1,9 @@
 import { routes } from '@lanterne/shared/api';
 import { FormField } from '../../../../components/form/FormField.jsx';
+import { SubmitSheet } from '../../../../components/form/SubmitSheet.jsx';
 import { useCheckedForm } from '../../../../components/form/useCheckedForm.js';
 import { useAddEventAdminMutation } from '../../../../data/eventsApi.js';
 import { t } from '../../../../i18n/index.js';
-import { FormSheet } from '../../Events/FormSheet.jsx';
 
 export function AddAdministratorSheet({ event, onClose }) {
   const [addEventAdmin] = useAddEventAdminMutation();
@@ -17,7 +17,7 @@ export function AddAdministratorSheet({ event, onClose }) {
   });
 
   return (
-    <FormSheet
+    <SubmitSheet
       form={form}
       label={event.name}
       title={t('setup.admins.add')}
@@ -34,6 +34,6 @@ export function AddAdministratorSheet({ event, onClose }) {
         autoCorrect={false}
         onSubmitEditing={form.submit}
       />
-    </FormSheet>
+    </SubmitSheet>
   );
 }

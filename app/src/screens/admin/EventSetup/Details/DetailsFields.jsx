@@ -1,7 +1,7 @@
+import { FieldPair } from '../../../../components/form/FieldPair.jsx';
 import { FormField } from '../../../../components/form/FormField.jsx';
 import { t } from '../../../../i18n/index.js';
-import { EventFields } from '../../Events/EventFields.jsx';
-import { FieldPair } from '../../Events/FieldPair.jsx';
+import { EventFields } from '../../shared/EventFields.jsx';
 
 export function DetailsFields({ form }) {
   const field = (name, inputMode) => (

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
-import { ORGANIZER, openSetup, press, type } from '../test/openSetup.js';
-import { sampleEvent, saved } from '../test/samples.js';
+import { ORGANIZER, openSetup, press, type } from '../../../../../test/openSetup.js';
+import { sampleEvent, saved } from '../../../../../test/setupSamples.js';
 
 const openDetails = options => openSetup({ step: 'Details', ...options });
 

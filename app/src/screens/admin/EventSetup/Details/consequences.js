@@ -1,4 +1,4 @@
-import { toWallClock } from '../../Events/eventForm.js';
+import { toWallClock } from '../../shared/eventForm.js';
 
 function ofLiveEnd(event, { endAt, timeZone }, now) {
   // Only the server can tell what a time in another zone comes to.

@@ -3,10 +3,10 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../../components/Button.jsx';
 import { Confirm } from '../../../../components/Confirm.jsx';
+import { problemOf } from '../../../../components/form/problemOf.js';
 import { Notice } from '../../../../components/Notice.jsx';
 import { t } from '../../../../i18n/index.js';
 import { space } from '../../../../theme/index.js';
-import { problemOf } from '../../Events/problemOf.js';
 import { purposeOf } from './placeKinds.js';
 
 export function PlaceActions({ event, editor: { form, place, close, remove } }) {

@@ -1,7 +1,12 @@
 import { distanceM } from '@lanterne/shared/geo';
 import { screen } from '@testing-library/react-native';
-import { drag, openSetup, press, tapMap, type } from '../test/openSetup.js';
-import { pointAt, sampleCheckpoint, sampleLayout, saved } from '../test/samples.js';
+import { drag, openSetup, press, tapMap, type } from '../../../../../test/openSetup.js';
+import {
+  pointAt,
+  sampleCheckpoint,
+  sampleLayout,
+  saved,
+} from '../../../../../test/setupSamples.js';
 
 const CORNERS = [pointAt(7000, 100), pointAt(7300, 100), pointAt(7300, -100)];
 const polygon = CORNERS.map(({ lat, lon }) => [lat, lon]);

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { FieldFrame } from '../../../../components/form/FieldFrame.jsx';
 import { TextField } from '../../../../components/form/TextField.jsx';
+import { readNumber } from '../../../../components/form/typedNumber.js';
 import { formatCoordinates, formatKm } from '../../../../i18n/format.js';
 import { t } from '../../../../i18n/index.js';
-import { readNumber } from '../../Events/typedNumber.js';
 import { formatSpot } from '../courseRuler.js';
 
 /** Where a place is. It follows taps on the map, and a typed kilometre puts it on the course. */

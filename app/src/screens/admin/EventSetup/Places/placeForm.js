@@ -2,8 +2,8 @@ import { routes } from '@lanterne/shared/api';
 import { DEFAULT_CHECKPOINT_RADIUS_M } from '@lanterne/shared/constants';
 import { toPoint } from '@lanterne/shared/geo';
 import { z } from 'zod';
+import { typedNumber } from '../../../../components/form/typedNumber.js';
 import { t } from '../../../../i18n/index.js';
-import { typedNumber } from '../../Events/typedNumber.js';
 import { purposeOf } from './placeKinds.js';
 
 const checkpoint = routes.addCheckpoint.body.shape;

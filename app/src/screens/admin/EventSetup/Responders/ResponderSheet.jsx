@@ -2,13 +2,13 @@ import { routes } from '@lanterne/shared/api';
 import { RESPONDER_ROLES } from '@lanterne/shared/constants';
 import { FormField } from '../../../../components/form/FormField.jsx';
 import { SegmentedField } from '../../../../components/form/Segmented.jsx';
+import { SubmitSheet } from '../../../../components/form/SubmitSheet.jsx';
 import { useCheckedForm } from '../../../../components/form/useCheckedForm.js';
 import {
   useAddResponderMutation,
   useUpdateResponderMutation,
 } from '../../../../data/respondersApi.js';
 import { t } from '../../../../i18n/index.js';
-import { FormSheet } from '../../Events/FormSheet.jsx';
 import { RemoveResponder } from './RemoveResponder.jsx';
 import { StaffCode } from './StaffCode.jsx';
 
@@ -34,7 +34,7 @@ export function ResponderSheet({ event, responder, onClose }) {
   const field = key => ({ form, name: key, label: t(`setup.responders.fields.${key}`) });
 
   return (
-    <FormSheet
+    <SubmitSheet
       form={form}
       label={responder && t('setup.responders.one')}
       title={name || t('setup.responders.new')}
@@ -51,6 +51,6 @@ export function ResponderSheet({ event, responder, onClose }) {
       <FormField {...field('role')} as={SegmentedField} options={ROLE_OPTIONS} />
       <FormField {...field('phone')} inputMode="tel" onSubmitEditing={form.submit} />
       {responder && <RemoveResponder responder={responder} onRemoved={onClose} />}
-    </FormSheet>
+    </SubmitSheet>
   );
 }

@@ -9,7 +9,7 @@ import { Loaded } from '../../../../components/Loaded.jsx';
 import { useRespondersQuery } from '../../../../data/eventQueries.js';
 import { t } from '../../../../i18n/index.js';
 import { space } from '../../../../theme/index.js';
-import { StepPage } from '../StepPage.jsx';
+import { StepPage } from '../frame/StepPage.jsx';
 import { ResponderRow } from './ResponderRow.jsx';
 import { ResponderSheet } from './ResponderSheet.jsx';
 import { SignInGuide } from './SignInGuide.jsx';

@@ -1,7 +1,7 @@
 import { ApiError } from '@lanterne/shared/api';
 import { screen } from '@testing-library/react-native';
-import { openSetup, press, type } from '../test/openSetup.js';
-import { sampleResponder } from '../test/samples.js';
+import { openSetup, press, type } from '../../../../../test/openSetup.js';
+import { sampleResponder } from '../../../../../test/setupSamples.js';
 
 const responder = sampleResponder();
 const openResponders = () =>

@@ -3,7 +3,7 @@ import { Text } from '../../../../components/Text.jsx';
 import { useIsWide } from '../../../../components/useIsWide.js';
 import { t } from '../../../../i18n/index.js';
 import { DarkCard } from '../DarkCard.jsx';
-import { NextButton } from '../NextButton.jsx';
+import { NextButton } from '../frame/NextButton.jsx';
 
 export function SignInGuide({ event }) {
   const isWide = useIsWide();

@@ -1,0 +1,47 @@
+import Send from 'lucide-react-native/icons/send';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../../../components/Button.jsx';
+import { ServerFileButton } from '../../../../components/ServerFileButton.jsx';
+import { useIsWide } from '../../../../components/useIsWide.js';
+import { t } from '../../../../i18n/index.js';
+import { space } from '../../../../theme/index.js';
+import { AskGuardiansSheet } from './AskGuardiansSheet.jsx';
+
+/** `participants` is the whole roster. */
+export function MinorsTools({ participants, event }) {
+  const [isAsking, setIsAsking] = useState(false);
+  const isWide = useIsWide();
+  return (
+    <View style={[styles.tools, !isWide && styles.grow]}>
+      {event.status !== 'ended' && (
+        <Button
+          kind="strong"
+          icon={Send}
+          label={t('guardian.bulk.open')}
+          onPress={() => setIsAsking(true)}
+          style={styles.grow}
+        />
+      )}
+      <ServerFileButton
+        isIconOnly={!isWide}
+        route="exportConsentRecords"
+        id={event.id}
+        name={t('guardian.bulk.exportName', { event: event.name })}
+        label={t('guardian.bulk.export')}
+      />
+      {isAsking && (
+        <AskGuardiansSheet
+          minors={participants.filter(({ isMinor }) => isMinor)}
+          event={event}
+          onClose={() => setIsAsking(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tools: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, gap: space.sm },
+  grow: { flexGrow: 1 },
+});
