@@ -27,7 +27,7 @@ export function ListMap({ label, camera, shapes, dots, markers, onPress, onResiz
         <Pressable
           key={id}
           role="button"
-          aria-label={t('map.dot', { bib })}
+          aria-label={t('common.bib', { bib })}
           position={{ lat, lon }}
           look={{ color, isOld }}
           onPress={() => onPress({ lat, lon }, id)}

@@ -18,7 +18,7 @@ export function usePickedFile(routeName) {
     if (!file) return null;
     if (file.size > maxBytes) {
       const words = { name: file.name, limit: maxBytes / MEGABYTE };
-      throw new ApiError(413, 'TOO_LARGE', t('setup.fileTooLarge', words));
+      throw new ApiError(413, 'TOO_LARGE', t('common.errors.fileTooLarge', words));
     }
     return { name: file.name, bytes: await file.read() };
   };

@@ -26,6 +26,18 @@ export const formatDay = (moment, zone) =>
 export const formatDayAndTime = (moment, zone) =>
   inEventZone(moment, zone).toFormat(t('common.formats.dayAndTime'));
 
+/** "Sun 2 May 2027, 07:00–15:00", with the end's day when that is another. */
+export function formatSpan(event) {
+  const startDate = formatDate(event.startAt, event);
+  const isOneDay = startDate === formatDate(event.endAt, event);
+  return t(isOneDay ? 'events.span' : 'events.spanOfDays', {
+    startDate,
+    startTime: formatTime(event.startAt, event),
+    endDay: formatDay(event.endAt, event),
+    endTime: formatTime(event.endAt, event),
+  });
+}
+
 /** "45 s", "12 min", "3 h 5 min" or "2 d 4 h". */
 export function formatDuration(ms) {
   const parts = Duration.fromMillis(Math.max(0, ms))

@@ -13,7 +13,7 @@ export function DateTimeField({ label, hint, error, value, onChange }) {
   const picker = (mode, part, onPick) => (
     <DateTimePicker
       mode={mode}
-      label={t(`events.fields.${mode}`, { label })}
+      label={t(`common.picker.${mode}`, { label })}
       placeholder={t('common.choose')}
       value={part}
       onChange={onPick}

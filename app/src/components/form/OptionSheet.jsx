@@ -6,9 +6,7 @@ import { colors, corners, sizes, space } from '../../theme/index.js';
 import { Sheet } from '../Sheet.jsx';
 import { Tappable } from '../Tappable.jsx';
 import { Text } from '../Text.jsx';
-import { SearchField } from './SearchField.jsx';
-
-const SEARCHABLE_FROM = 12;
+import { SEARCHABLE_FROM, SearchField } from './SearchField.jsx';
 
 /** A sheet that picks one of `options`, each `{ value, label }`, and then closes. */
 export function OptionSheet({ title, options, value, onChange, onClose }) {

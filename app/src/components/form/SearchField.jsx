@@ -6,6 +6,9 @@ import { corners, sizes, space } from '../../theme/index.js';
 import { Button } from '../Button.jsx';
 import { useTone } from '../Tone.jsx';
 
+// A shorter list is quicker to read than to search.
+export const SEARCHABLE_FROM = 12;
+
 export function SearchField({ label = t('common.bibOrName'), value, onChange, style, ...props }) {
   const tone = useTone();
   return (

@@ -35,7 +35,7 @@ function Tile({ label, count, dot, isChosen, ...handlers }) {
  */
 export function CountTiles({ total, tiles, value, onChange }) {
   const isWide = useIsWide();
-  const everyone = { value: null, label: t('roster.filters.everyone'), count: total };
+  const everyone = { value: null, label: t('common.filters.everyone'), count: total };
   const strip = useRef(null);
   const bringIntoSight = ({ nativeEvent }) =>
     strip.current?.scrollTo({ x: Math.max(0, nativeEvent.layout.x - space.page), animated: false });
@@ -45,7 +45,7 @@ export function CountTiles({ total, tiles, value, onChange }) {
       ref={strip}
       horizontal
       role="radiogroup"
-      aria-label={t('roster.filters.show')}
+      aria-label={t('common.filters.show')}
       showsHorizontalScrollIndicator={isWide}
       keyboardShouldPersistTaps="handled"
       style={[styles.strip, !isWide && styles.toTheEdges]}

@@ -33,8 +33,8 @@ export function PeopleFilters({ participants, filters, children }) {
 
 export function NobodyMatches({ filters }) {
   return (
-    <EmptyState icon={SearchX} title={t('roster.filters.nobody')}>
-      <Button label={t('roster.filters.clear')} onPress={filters.clear} />
+    <EmptyState icon={SearchX} title={t('common.filters.nobody')}>
+      <Button label={t('common.filters.clear')} onPress={filters.clear} />
     </EmptyState>
   );
 }

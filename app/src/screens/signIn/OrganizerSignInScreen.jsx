@@ -3,6 +3,7 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button.jsx';
 import { FormField } from '../../components/form/FormField.jsx';
+import { SubmitButton } from '../../components/form/SubmitButton.jsx';
 import { useCheckedForm } from '../../components/form/useCheckedForm.js';
 import { Heading } from '../../components/Heading.jsx';
 import { Notice } from '../../components/Notice.jsx';
@@ -71,14 +72,7 @@ export function OrganizerSignInScreen({ navigation }) {
           onSubmitEditing={form.submit}
         />
         <Notice text={form.problem} />
-        <Button
-          isLarge
-          kind="action"
-          label={t('signIn.submit')}
-          isBusy={form.isBusy}
-          onPress={form.submit}
-          style={styles.submit}
-        />
+        <SubmitButton form={form} label={t('signIn.submit')} style={styles.submit} />
         <Text variant="small" color="muted">
           {t('signIn.forgotten')}
         </Text>

@@ -3,6 +3,7 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button.jsx';
 import { FormField } from '../../components/form/FormField.jsx';
 import { Segmented } from '../../components/form/Segmented.jsx';
+import { SubmitButton } from '../../components/form/SubmitButton.jsx';
 import { Notice } from '../../components/Notice.jsx';
 import { Screen } from '../../components/Screen.jsx';
 import { t } from '../../i18n/index.js';
@@ -91,13 +92,7 @@ export function SignInScreen({ navigation, route: { params } }) {
         )}
         <Problem text={problem} code={problemCode} />
         <View style={styles.actions}>
-          <Button
-            isLarge
-            kind="action"
-            label={t('signIn.submit')}
-            isBusy={form.isBusy}
-            onPress={form.submit}
-          />
+          <SubmitButton form={form} label={t('signIn.submit')} />
           <Button
             kind="plain"
             label={t('signIn.organizer')}

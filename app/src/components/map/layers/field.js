@@ -7,7 +7,7 @@ const STOPPED_LIMIT = 150;
 
 function dotMarker(dot) {
   const { bib, color, isOld, isStopped } = dot;
-  const name = isStopped ? t('map.stoppedDot', { bib }) : t('map.dot', { bib });
+  const name = isStopped ? t('map.stoppedDot', { bib }) : t('common.bib', { bib });
   const symbol = isStopped ? 'stopped' : 'chosenDot';
   return markerFor('dot', dot, name, { symbol, color, isOld, label: bib });
 }

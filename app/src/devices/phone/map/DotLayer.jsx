@@ -7,7 +7,7 @@ export function DotLayer({ dots, onTap }) {
       key={id}
       lat={lat}
       lon={lon}
-      name={t('map.dot', { bib })}
+      name={t('common.bib', { bib })}
       look={{ symbol: 'dot', color, isOld }}
       onPress={() => onTap({ lat, lon, dotId: id })}
     />

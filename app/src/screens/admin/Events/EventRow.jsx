@@ -6,10 +6,9 @@ import { Tappable } from '../../../components/Tappable.jsx';
 import { Text } from '../../../components/Text.jsx';
 import { Tone } from '../../../components/Tone.jsx';
 import { useIsWide } from '../../../components/useIsWide.js';
-import { formatCount, inEventZone, joinFacts } from '../../../i18n/format.js';
+import { formatCount, formatSpan, inEventZone, joinFacts } from '../../../i18n/format.js';
 import { t } from '../../../i18n/index.js';
 import { colors, corners, sizes, space } from '../../../theme/index.js';
-import { formatSpan } from '../shared/formatSpan.js';
 import { StatusChip, statusColors } from '../shared/StatusChip.jsx';
 
 export function EventRow({ event, onPress }) {

@@ -9,10 +9,9 @@ import { t } from '../../../i18n/index.js';
 import { RollCall } from './RollCall.jsx';
 import { StartBoard } from './StartBoard.jsx';
 
-const BOARDS = [
-  { value: 'start', label: t('rollCall.startBoard'), Board: StartBoard },
-  { value: 'roll', label: t('common.sections.RollCall'), Board: RollCall },
-];
+const START = { value: 'start', label: t('rollCall.startBoard'), Board: StartBoard };
+const ROLL = { value: 'roll', label: t('common.sections.RollCall'), Board: RollCall };
+const BOARDS = [START, ROLL];
 
 /** Opens on the start board before the gun and on the roll call after it. */
 export function Boards({ records }) {
@@ -21,7 +20,7 @@ export function Boards({ records }) {
   const isWide = useIsWide();
   const now = useNow();
   // Decided once, so that the gun does not take the board away in the middle of a call.
-  const [usual] = useState(BOARDS[now < Date.parse(records.event.startAt) ? 0 : 1]);
+  const [usual] = useState(now < Date.parse(records.event.startAt) ? START : ROLL);
   const { value, label, Board } = BOARDS.find(board => board.value === params?.board) ?? usual;
 
   const choice = (

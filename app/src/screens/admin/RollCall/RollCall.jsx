@@ -14,7 +14,7 @@ import { ROLL_CALL } from './categories.js';
 import { ExtendButton } from './ExtendButton.jsx';
 import { Verdict } from './Verdict.jsx';
 import { rollCallVerdict } from './verdicts.js';
-import { lastFixWords, rollCallDetailOf, whereaboutsOf } from './words.js';
+import { describeLastFix, rollCallDetailOf, whereaboutsOf } from './words.js';
 
 export function RollCall({ records, now, children }) {
   const { event, layout } = records;
@@ -37,7 +37,7 @@ export function RollCall({ records, now, children }) {
     return (
       <BoardRow
         {...row}
-        facts={joinFacts(where?.onCourse, where?.nearby, lastFixWords(row.person, now))}
+        facts={joinFacts(where?.onCourse, where?.nearby, describeLastFix(row.person, now))}
       >
         <Tick person={row.person} accounting={accounting} />
       </BoardRow>

@@ -10,7 +10,7 @@ import { GroupCover } from './GroupCover.jsx';
 import { Verdict } from './Verdict.jsx';
 import { startBoardVerdict } from './verdicts.js';
 import { WhereaboutsSheet } from './WhereaboutsSheet.jsx';
-import { batteryWords, lastFixWords, startBoardDetailOf } from './words.js';
+import { describeBattery, describeLastFix, startBoardDetailOf } from './words.js';
 
 export function StartBoard({ records, now, children }) {
   const board = useBoard({
@@ -21,7 +21,7 @@ export function StartBoard({ records, now, children }) {
     detailOf: startBoardDetailOf,
   });
   const factsOf = person =>
-    joinFacts(person.group, lastFixWords(person, now), batteryWords(person));
+    joinFacts(person.group, describeLastFix(person, now), describeBattery(person));
 
   return (
     <Board

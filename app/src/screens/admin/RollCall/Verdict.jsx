@@ -4,8 +4,8 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import Siren from 'lucide-react-native/icons/siren';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet, View } from 'react-native';
+import { DarkCard } from '../../../components/DarkCard.jsx';
 import { Text } from '../../../components/Text.jsx';
-import { Tone } from '../../../components/Tone.jsx';
 import { useIsWide } from '../../../components/useIsWide.js';
 import { corners, space, tones } from '../../../theme/index.js';
 
@@ -23,35 +23,27 @@ export function Verdict({ title, text, color, children }) {
   const Icon = ICONS[color];
 
   return (
-    <Tone name="dark">
-      <View style={[styles.panel, isWide && styles.across]}>
-        <View style={[styles.across, isWide && styles.fill]}>
-          <Icon size={28} color={tones.dark[color]} />
-          <View style={styles.fill}>
-            <Text role="heading" aria-level={2} variant="heading">
-              {title}
+    <DarkCard style={[styles.card, isWide && styles.across]}>
+      <View style={[styles.across, isWide && styles.fill]}>
+        <Icon size={28} color={tones.dark[color]} />
+        <View style={styles.fill}>
+          <Text role="heading" aria-level={2} variant="heading">
+            {title}
+          </Text>
+          {Boolean(text) && (
+            <Text variant="small" color="muted">
+              {text}
             </Text>
-            {Boolean(text) && (
-              <Text variant="small" color="muted">
-                {text}
-              </Text>
-            )}
-          </View>
+          )}
         </View>
-        {children}
       </View>
-    </Tone>
+      {children}
+    </DarkCard>
   );
 }
 
 const styles = StyleSheet.create({
-  panel: {
-    gap: space.md,
-    paddingVertical: space.md,
-    paddingHorizontal: space.lg,
-    borderRadius: corners.row,
-    backgroundColor: tones.dark.panel,
-  },
+  card: { paddingVertical: space.md, paddingHorizontal: space.lg, borderRadius: corners.row },
   across: { flexDirection: 'row', alignItems: 'center', gap: space.lg },
   fill: { flex: 1 },
 });

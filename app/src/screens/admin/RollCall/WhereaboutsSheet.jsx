@@ -4,7 +4,7 @@ import { Row } from '../../../components/Row.jsx';
 import { formatCoordinates, joinFacts } from '../../../i18n/format.js';
 import { t } from '../../../i18n/index.js';
 import { PersonSheet } from '../shared/PersonSheet.jsx';
-import { batteryWords, guardianOf, lastFixWords, whereaboutsOf } from './words.js';
+import { describeBattery, guardianOf, describeLastFix, whereaboutsOf } from './words.js';
 
 /** All that helps to find someone: whom to call, and where they last were. */
 export function WhereaboutsSheet({ participant, layout, now, children, ...sheet }) {
@@ -29,7 +29,7 @@ export function WhereaboutsSheet({ participant, layout, now, children, ...sheet 
       {where ? (
         <Row
           title={joinFacts(where.onCourse, where.nearby) || t('rollCall.columns.position')}
-          detail={`${coordinates}\n${joinFacts(lastFixWords(participant, now), batteryWords(participant))}`}
+          detail={`${coordinates}\n${joinFacts(describeLastFix(participant, now), describeBattery(participant))}`}
         >
           <CopyButton isIconOnly text={coordinates} label={t('rollCall.copyCoordinates')} />
         </Row>
@@ -38,7 +38,7 @@ export function WhereaboutsSheet({ participant, layout, now, children, ...sheet 
           title={t(
             participant.positionsDeletedAt ? 'rollCall.positionsDeleted' : 'rollCall.noPosition',
           )}
-          detail={batteryWords(participant)}
+          detail={describeBattery(participant)}
         />
       )}
       {children}

@@ -12,16 +12,16 @@ import { t } from '../../../i18n/index.js';
 import { lacksGuardianConsent, signInStepOf } from '../shared/personStatus.js';
 import { TROUBLES } from './categories.js';
 
-export const batteryWords = ({ battery }) =>
+export const describeBattery = ({ battery }) =>
   battery !== null && t('rollCall.battery', { level: formatBattery(battery) });
 
-export const lastFixWords = ({ lastFixAt }, now) =>
+export const describeLastFix = ({ lastFixAt }, now) =>
   lastFixAt && t('rollCall.lastFix', { ago: formatAgo(lastFixAt, now) });
 
 /** A minor's guardian who can be called, or null. */
 export const guardianOf = ({ isMinor, guardian }) => (isMinor && guardian?.phone ? guardian : null);
 
-function silenceWords({ lastFixAt, lastContactAt }, now) {
+function describeSilence({ lastFixAt, lastContactAt }, now) {
   if (now - Date.parse(lastContactAt) < MINUTE_MS) return t('rollCall.reasons.noGps');
   return !lastFixAt && t('rollCall.reasons.neverReported');
 }
@@ -34,7 +34,7 @@ export function startBoardDetailOf(person, { category, now }) {
       lacksGuardianConsent(person) &&
       t('roster.step.guardian_needed'),
     category === 'consent_missing' && t(`roster.step.${signInStepOf(person)}`),
-    category === 'silent' && silenceWords(person, now),
+    category === 'silent' && describeSilence(person, now),
     ...person.phoneProblems.map(problem => t(`rollCall.problems.${problem}`)),
     person.phoneChangedAt && t('roster.phone.changed'),
   );

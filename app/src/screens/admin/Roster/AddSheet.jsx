@@ -9,7 +9,7 @@ import { DetailsSheet } from './DetailsSheet.jsx';
 // Age starts unanswered: a child entered as an adult would be tracked without a guardian's consent.
 const BLANK = { bib: '', name: '', group: '', phone: '', isMinor: null };
 
-const addedWords = added =>
+const describeAdded = added =>
   t(added.isMinor ? 'roster.add.addedMinor' : 'roster.add.added', { person: formatPerson(added) });
 
 /** It stays open for the next person, since late entries come in a queue. */
@@ -35,7 +35,7 @@ export function AddSheet({ event, onClose }) {
       submitLabel={t('roster.add.submit')}
       onClose={onClose}
     >
-      {added && !form.hasChanges && <Notice color="good" text={addedWords(added)} />}
+      {added && !form.hasChanges && <Notice color="good" text={describeAdded(added)} />}
     </DetailsSheet>
   );
 }

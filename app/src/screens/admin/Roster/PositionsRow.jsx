@@ -1,7 +1,5 @@
 import { DAY_MS, DONE_STATES } from '@lanterne/shared/constants';
-import { useState } from 'react';
-import { Button } from '../../../components/Button.jsx';
-import { Confirm } from '../../../components/Confirm.jsx';
+import { ConfirmButton } from '../../../components/ConfirmButton.jsx';
 import { Notice } from '../../../components/Notice.jsx';
 import { Row } from '../../../components/Row.jsx';
 import { useDeletePositionsMutation } from '../../../data/consentApi.js';
@@ -11,7 +9,6 @@ import { t } from '../../../i18n/index.js';
 /** How long a participant's positions are kept, and the way to delete them on request. */
 export function PositionsRow({ participant, event }) {
   const [deletePositions, { data: result }] = useDeletePositionsMutation();
-  const [isAsking, setIsAsking] = useState(false);
   const { id, state, consentAt, hasEverConsented, positionsDeletedAt, lastFixAt } = participant;
   const title = t('guardian.positions.title');
 
@@ -35,20 +32,19 @@ export function PositionsRow({ participant, event }) {
       title={title}
       detail={t('guardian.positions.kept', { date: formatDate(keptUntil, event) })}
     >
-      <Button label={t('guardian.positions.open')} onPress={() => setIsAsking(true)} />
-      {isAsking && (
-        <Confirm
-          kind="danger"
-          label={formatPerson(participant)}
-          title={t('guardian.positions.confirmTitle')}
-          text={t('guardian.positions.text')}
-          confirmLabel={t('guardian.positions.confirm')}
-          onConfirm={() => deletePositions({ id }).unwrap()}
-          onClose={() => setIsAsking(false)}
-        >
-          {stopsTracking && <Notice color="warning" text={t('guardian.positions.stopsTracking')} />}
-        </Confirm>
-      )}
+      <ConfirmButton
+        label={t('guardian.positions.open')}
+        question={{
+          kind: 'danger',
+          label: formatPerson(participant),
+          title: t('guardian.positions.confirmTitle'),
+          text: t('guardian.positions.text'),
+          confirmLabel: t('guardian.positions.confirm'),
+        }}
+        onConfirm={() => deletePositions({ id }).unwrap()}
+      >
+        {stopsTracking && <Notice color="warning" text={t('guardian.positions.stopsTracking')} />}
+      </ConfirmButton>
     </Row>
   );
 }

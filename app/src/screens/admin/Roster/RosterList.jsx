@@ -7,7 +7,7 @@ import { useListFilters } from '../../../components/table/useListFilters.js';
 import { formatPerson, joinFacts } from '../../../i18n/format.js';
 import { t } from '../../../i18n/index.js';
 import { stateColors } from '../../../theme/index.js';
-import { guardianWordsOf, lacksGuardianConsent } from '../shared/personStatus.js';
+import { describeGuardianStanding, lacksGuardianConsent } from '../shared/personStatus.js';
 import { MinorsTools } from './guardian/MinorsTools.jsx';
 import { rosterColumns } from './rosterColumns.jsx';
 
@@ -33,7 +33,8 @@ export function RosterList({ event, participants, statusOf, onOpen, children }) 
 
   function drawRow(person) {
     const { label, color } = statusOf(person);
-    const guardian = person.isMinor && joinFacts(t('common.minor'), guardianWordsOf(person));
+    const guardian =
+      person.isMinor && joinFacts(t('common.minor'), describeGuardianStanding(person));
     const detail = joinFacts(person.group, label, guardian);
     return (
       <Row

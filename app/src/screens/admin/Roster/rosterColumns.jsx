@@ -1,7 +1,7 @@
 import { Cell } from '../../../components/table/Cell.jsx';
 import { bibColumn, nameColumn } from '../../../components/table/personColumns.jsx';
 import { t } from '../../../i18n/index.js';
-import { guardianWordsOf } from '../shared/personStatus.js';
+import { describeGuardianStanding } from '../shared/personStatus.js';
 
 const plainColumn = key => ({
   key,
@@ -34,7 +34,7 @@ export const rosterColumns = ({ participants, statusOf, onOpen }) => [
       person.isMinor && (
         <Cell
           isStrong
-          text={guardianWordsOf(person)}
+          text={describeGuardianStanding(person)}
           color={person.guardianConsent ? 'good' : 'signal'}
           detail={person.guardian?.name}
         />

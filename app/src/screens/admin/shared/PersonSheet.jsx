@@ -17,7 +17,7 @@ export function PersonSheet({ participant, status, children, ...sheet }) {
   return (
     <Sheet
       {...sheet}
-      label={joinFacts(t('roster.bib', { bib }), group, isMinor && t('common.minor'))}
+      label={joinFacts(t('common.bib', { bib }), group, isMinor && t('common.minor'))}
       title={name}
     >
       <View style={styles.rows}>

@@ -9,7 +9,7 @@ export const lacksGuardianConsent = ({ isMinor, guardianConsent }) => isMinor &&
 export const guardianStandingOf = ({ guardian, guardianAskedAt }) =>
   guardian?.decision ?? (guardianAskedAt ? 'asked' : 'missing');
 
-export const guardianWordsOf = minor => t(`roster.guardian.${guardianStandingOf(minor)}`);
+export const describeGuardianStanding = minor => t(`roster.guardian.${guardianStandingOf(minor)}`);
 
 /** How far someone who is not yet tracked has come in the app. */
 export function signInStepOf(participant) {

@@ -20,7 +20,7 @@ export function LocationBlocked({ participant, permission, onRetry, onBack }) {
         isLarge
         kind="action"
         icon={Settings}
-        label={t('consent.blocked.openSettings')}
+        label={t('common.openSettings')}
         onPress={() => location.openSettings()}
       />
       <View style={styles.pair}>

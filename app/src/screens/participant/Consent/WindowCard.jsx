@@ -12,7 +12,7 @@ export function WindowCard({ event }) {
   const [firstDay, lastDay] = [opensAt, endAt].map(moment => formatDate(moment, event));
 
   return (
-    <DarkCard>
+    <DarkCard style={styles.card}>
       <View style={styles.ends}>
         <Figure label={t('consent.window.from')} value={formatTime(opensAt, event)} />
         <Figure
@@ -37,6 +37,7 @@ export function WindowCard({ event }) {
 }
 
 const styles = StyleSheet.create({
+  card: { gap: 0 },
   ends: {
     flexDirection: 'row',
     flexWrap: 'wrap',

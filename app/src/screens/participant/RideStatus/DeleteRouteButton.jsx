@@ -1,15 +1,12 @@
-import { useState } from 'react';
-import { Button } from '../../../components/Button.jsx';
-import { Confirm } from '../../../components/Confirm.jsx';
+import { ConfirmButton } from '../../../components/ConfirmButton.jsx';
 import { Notice } from '../../../components/Notice.jsx';
 import { useDeletePositionsMutation } from '../../../data/consentApi.js';
-import { useRuntime, useSubscribed } from '../../../data/runtimeHooks.js';
 import { t } from '../../../i18n/index.js';
+import { useRide } from '../shared/useRide.js';
 
 export function DeleteRouteButton() {
-  const { participant } = useSubscribed(useRuntime().ride);
+  const { participant } = useRide().status;
   const [deletePositions, { data: result }] = useDeletePositionsMutation();
-  const [isAsking, setIsAsking] = useState(false);
 
   if (result)
     return (
@@ -19,21 +16,15 @@ export function DeleteRouteButton() {
       />
     );
   return (
-    <>
-      <Button
-        kind="plain"
-        label={t('consent.deleteRoute.open')}
-        onPress={() => setIsAsking(true)}
-      />
-      {isAsking && (
-        <Confirm
-          title={t('consent.deleteRoute.title')}
-          text={t('consent.deleteRoute.text')}
-          confirmLabel={t('consent.deleteRoute.confirm')}
-          onConfirm={() => deletePositions({ id: participant.id }).unwrap()}
-          onClose={() => setIsAsking(false)}
-        />
-      )}
-    </>
+    <ConfirmButton
+      kind="plain"
+      label={t('consent.deleteRoute.open')}
+      question={{
+        title: t('consent.deleteRoute.title'),
+        text: t('consent.deleteRoute.text'),
+        confirmLabel: t('consent.deleteRoute.confirm'),
+      }}
+      onConfirm={() => deletePositions({ id: participant.id }).unwrap()}
+    />
   );
 }

@@ -32,6 +32,12 @@ export function summarizeReadiness(readiness) {
   return { isReady, label: t(`ride.readiness.${isReady ? 'ready' : 'toFix'}`, { count }) };
 }
 
+/** What needs a tap comes first: the failures, then the voice, which only an ear can pass. */
+function rankOf({ name, isPassed }) {
+  if (!isPassed) return 0;
+  return name === 'voice' ? 1 : 2;
+}
+
 function CheckRow({ name, isPassed, onPress }) {
   const check = t(`ride.readiness.${name}.title`);
   const action = t(`ride.readiness.${isPassed ? 'test' : 'fix'}`, { context: name });
@@ -61,9 +67,7 @@ function CheckRow({ name, isPassed, onPress }) {
 export function ReadinessSheet({ onClose }) {
   const { ride, status } = useRide();
   const { attempt, problem } = useAttempt();
-  // What needs a tap comes first: the failures, then the voice, which only an ear can pass.
-  const rank = ({ name, isPassed }) => Number(isPassed) + Number(isPassed && name !== 'voice');
-  const checks = [...status.readiness].sort((a, b) => rank(a) - rank(b));
+  const checks = [...status.readiness].sort((a, b) => rankOf(a) - rankOf(b));
 
   return (
     <Sheet label={t('ride.readiness.label')} title={t('ride.readiness.title')} onClose={onClose}>

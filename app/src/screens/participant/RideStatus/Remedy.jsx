@@ -17,7 +17,7 @@ export function Remedy({ name, status, onOpen }) {
     return (
       <Button
         kind="strong"
-        label={t('ride.openSettings')}
+        label={t('common.openSettings')}
         onPress={() => attempt(() => ride.mend('location'))}
         maxFontSizeMultiplier={1.5}
         style={styles.button}

@@ -37,7 +37,7 @@ export function RiderButtons({ status, onOpen }) {
   const { signOut } = useRuntime();
   // Unlike the rider's own sign-out, this keeps an unsent help request for the next sign-in.
   if (status.signedOutBy) {
-    return <Button isLarge kind="action" label={t('ride.signInAgain')} onPress={signOut} />;
+    return <Button isLarge kind="action" label={t('common.signInAgain')} onPress={signOut} />;
   }
   return (
     <>

@@ -18,7 +18,7 @@ export function TopBar({ status: { participant, readiness }, onOpen }) {
     <View style={styles.bar}>
       <View style={styles.rider}>
         <Text
-          aria-label={t('ride.bib', { bib: participant.bib })}
+          aria-label={t('common.bib', { bib: participant.bib })}
           variant={participant.bib.length > LONGEST_LARGE_BIB ? 'heading' : 'display'}
           numberOfLines={1}
           maxFontSizeMultiplier={1.2}
@@ -34,12 +34,7 @@ export function TopBar({ status: { participant, readiness }, onOpen }) {
         label={t(isMute ? 'ride.voiceOff' : 'ride.voiceOn')}
         onPress={() => onOpen('readiness')}
       />
-      <Button
-        isIconOnly
-        icon={Ellipsis}
-        label={t('ride.menu.label')}
-        onPress={() => onOpen('menu')}
-      />
+      <Button isIconOnly icon={Ellipsis} label={t('common.more')} onPress={() => onOpen('menu')} />
     </View>
   );
 }

@@ -9,7 +9,7 @@ const LONGEST_SHOWN_NUMBER = 5;
 export function Calls({ event: { hqPhone, emergencyPhone }, kind = 'strong' }) {
   const emergency = emergencyPhone.length > LONGEST_SHOWN_NUMBER ? 'callEmergency' : 'callNumber';
   const calls = [
-    { phone: hqPhone, label: t('ride.callHq') },
+    { phone: hqPhone, label: t('common.call.hq') },
     { phone: emergencyPhone, label: t(`ride.${emergency}`, { number: emergencyPhone }) },
   ].filter(({ phone }) => phone);
 

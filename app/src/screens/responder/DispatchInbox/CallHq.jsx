@@ -3,5 +3,5 @@ import { t } from '../../../i18n/index.js';
 
 export function CallHq({ event, ...props }) {
   if (!event.hqPhone) return null;
-  return <CallButton phone={event.hqPhone} label={t('inbox.callHq')} {...props} />;
+  return <CallButton phone={event.hqPhone} label={t('common.call.hq')} {...props} />;
 }

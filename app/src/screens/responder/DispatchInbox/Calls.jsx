@@ -1,4 +1,5 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { ButtonRow } from '../../../components/ButtonRow.jsx';
 import { CallButton } from '../../../components/CallButton.jsx';
 import { Row } from '../../../components/Row.jsx';
 import { t } from '../../../i18n/index.js';
@@ -18,20 +19,19 @@ function Guardian({ guardian }) {
 export function Calls({ participant: { phone, isMinor, guardian }, event }) {
   return (
     <>
-      <View style={styles.calls}>
+      <ButtonRow>
         <CallButton
           phone={phone}
           label={t(phone ? 'alert.call' : 'alert.noPhone')}
           style={styles.call}
         />
         <CallHq event={event} style={styles.call} />
-      </View>
+      </ButtonRow>
       {isMinor && <Guardian guardian={guardian} />}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  calls: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   call: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: space.lg },
 });

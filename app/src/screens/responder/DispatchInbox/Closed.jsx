@@ -37,7 +37,7 @@ export function SignedOut({ status }) {
       text={t('inbox.signedOut.text', { context: status.signedOutBy })}
       footer={
         <>
-          <Button isLarge kind="action" label={t('inbox.signedOut.action')} onPress={signOut} />
+          <Button isLarge kind="action" label={t('common.signInAgain')} onPress={signOut} />
           <CallHq event={status.event} />
         </>
       }

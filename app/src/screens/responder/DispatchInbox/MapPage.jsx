@@ -44,7 +44,7 @@ export function MapPage({ status, chip, map, footer, onMenu, children }) {
             <Chip {...chip} />
             <ConnectionChip status={status} />
           </View>
-          <Button isIconOnly icon={Ellipsis} label={t('inbox.more')} onPress={onMenu} />
+          <Button isIconOnly icon={Ellipsis} label={t('common.more')} onPress={onMenu} />
         </View>
       </View>
       <ScrollView persistentScrollbar style={styles.scroller} contentContainerStyle={styles.facts}>

@@ -7,7 +7,8 @@ import { useRuntime } from '../../../data/runtimeHooks.js';
 import { t } from '../../../i18n/index.js';
 import { space } from '../../../theme/index.js';
 import { CallHq } from './CallHq.jsx';
-import { SignOutButton, StillAssigned } from './SignOutButton.jsx';
+import { SignOutButton } from './SignOutButton.jsx';
+import { StillAssigned } from './StillAssigned.jsx';
 
 export function MenuSheet({ status, onClose }) {
   const { duty } = useRuntime();

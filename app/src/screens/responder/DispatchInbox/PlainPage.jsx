@@ -23,7 +23,7 @@ export function PlainPage({ status, icon: Icon, color, title, text, footer, onMe
             {joinFacts(responder.name, t(`common.responderRole.${responder.role}`))}
           </Text>
         </View>
-        {onMenu && <Button isIconOnly icon={Ellipsis} label={t('inbox.more')} onPress={onMenu} />}
+        {onMenu && <Button isIconOnly icon={Ellipsis} label={t('common.more')} onPress={onMenu} />}
       </View>
       <View style={styles.status}>
         <Icon aria-hidden size={48} color={tones.dark[color]} />

@@ -1,7 +1,8 @@
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button.jsx';
+import { ButtonRow } from '../../../components/ButtonRow.jsx';
 import { CopyButton } from '../../../components/CopyButton.jsx';
 import { Notice } from '../../../components/Notice.jsx';
 import { Text } from '../../../components/Text.jsx';
@@ -70,10 +71,10 @@ function Refusal({ step }) {
       text={t('inbox.refused.text', { context: String(status), person, message })}
     >
       <TypedNote note={note} />
-      <View style={styles.buttons}>
+      <ButtonRow style={styles.buttons}>
         {note !== '' && <CopyButton isIconOnly text={note} label={t('inbox.refused.copy')} />}
         <Button label={t('inbox.refused.dismiss')} onPress={() => duty.dismissRefusal(id)} />
-      </View>
+      </ButtonRow>
     </Notice>
   );
 }
@@ -112,5 +113,5 @@ export function StepNotices({ status, children }) {
 }
 
 const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, marginTop: space.xs },
+  buttons: { marginTop: space.xs },
 });

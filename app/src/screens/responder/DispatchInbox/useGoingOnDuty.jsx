@@ -28,7 +28,7 @@ export function useGoingOnDuty({ isLocationAllowed }) {
     >
       <Button
         kind="strong"
-        label={t('inbox.off.blocked.action')}
+        label={t('common.openSettings')}
         onPress={() => attempt(() => duty.mend('location'))}
         style={styles.button}
       />

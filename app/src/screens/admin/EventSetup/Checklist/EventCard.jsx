@@ -4,11 +4,10 @@ import { CourseMap } from '../../../../components/map/CourseMap.jsx';
 import { Text } from '../../../../components/Text.jsx';
 import { Tone } from '../../../../components/Tone.jsx';
 import { useIsWide } from '../../../../components/useIsWide.js';
-import { formatKm, formatTime } from '../../../../i18n/format.js';
+import { formatKm, formatSpan, formatTime } from '../../../../i18n/format.js';
 import { t } from '../../../../i18n/index.js';
 import { colors, corners, space } from '../../../../theme/index.js';
 import { CourseDrawing } from '../../shared/CourseDrawing.jsx';
-import { formatSpan } from '../../shared/formatSpan.js';
 import { StatusChip } from '../../shared/StatusChip.jsx';
 
 function Overview({ layout }) {

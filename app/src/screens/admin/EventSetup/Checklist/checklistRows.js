@@ -1,7 +1,6 @@
 import { MIN_PARTICIPANTS } from '@lanterne/shared/constants';
-import { formatCount, formatDistance, joinFacts } from '../../../../i18n/format.js';
+import { formatCount, formatDistance, formatSpan, joinFacts } from '../../../../i18n/format.js';
 import { t } from '../../../../i18n/index.js';
-import { formatSpan } from '../../shared/formatSpan.js';
 
 const counted = (what, count) => count > 0 && t(`setup.checklist.counts.${what}`, { count });
 

@@ -3,7 +3,8 @@ import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../../../components/Button.jsx';
 import { Checkbox } from '../../../../components/form/Checkbox.jsx';
-import { SearchField } from '../../../../components/form/SearchField.jsx';
+import { SEARCHABLE_FROM, SearchField } from '../../../../components/form/SearchField.jsx';
+import { useTicks } from '../../../../components/form/useTicks.js';
 import { Notice } from '../../../../components/Notice.jsx';
 import { Sheet } from '../../../../components/Sheet.jsx';
 import { Text } from '../../../../components/Text.jsx';
@@ -15,7 +16,6 @@ import { formatSpot, inCourseOrder } from '../courseRuler.js';
 import { liveQuestion } from '../Places/placeKinds.js';
 import { useQuestion } from '../useQuestion.jsx';
 
-const SEARCHABLE_FROM = 12;
 const MOST_SHOWN = 100;
 
 /** Nothing starts ticked: a summit taken for an aid station would be a place where nobody is checked. */
@@ -23,18 +23,15 @@ export function WaypointSheet({ event, waypoints, ruler, onClose }) {
   const [addCheckpoint] = useAddCheckpointMutation();
   const { attempt, isBusy, problem } = useAttempt();
   const { askIfLive, question } = useQuestion();
-  const [ticks, setTicks] = useState({});
+  const ticks = useTicks();
   const [search, setSearch] = useState('');
   const ordered = useMemo(() => inCourseOrder(waypoints, ruler), [waypoints, ruler]);
   const found = ordered.filter(({ name }) =>
     name.toLowerCase().includes(search.trim().toLowerCase()),
   );
   const shown = found.slice(0, MOST_SHOWN);
-  const chosen = ordered.filter(({ index }) => ticks[index]);
-
-  function tick(some, isTicked) {
-    setTicks({ ...ticks, ...Object.fromEntries(some.map(({ index }) => [index, isTicked])) });
-  }
+  const shownIndexes = shown.map(({ index }) => index);
+  const chosen = ordered.filter(({ index }) => ticks.has(index));
 
   async function addChosen() {
     if (!(await askIfLive(event, liveQuestion('aid')))) return;
@@ -74,16 +71,16 @@ export function WaypointSheet({ event, waypoints, ruler, onClose }) {
         {search.trim() !== '' && shown.length > 1 && (
           <Checkbox
             label={t('setup.course.waypoints.all', { count: shown.length })}
-            value={shown.every(({ index }) => ticks[index])}
-            onChange={isTicked => tick(shown, isTicked)}
+            value={shownIndexes.every(ticks.has)}
+            onChange={isTicked => ticks.set(shownIndexes, isTicked)}
           />
         )}
         {shown.map(({ index, name, spot }) => (
           <Checkbox
             key={index}
             label={joinFacts(name, formatSpot(spot))}
-            value={Boolean(ticks[index])}
-            onChange={isTicked => tick([{ index }], isTicked)}
+            value={ticks.has(index)}
+            onChange={isTicked => ticks.set([index], isTicked)}
           />
         ))}
       </View>

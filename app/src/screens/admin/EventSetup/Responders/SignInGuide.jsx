@@ -1,8 +1,8 @@
+import { DarkCard } from '../../../../components/DarkCard.jsx';
 import { Figure } from '../../../../components/Figure.jsx';
 import { Text } from '../../../../components/Text.jsx';
 import { useIsWide } from '../../../../components/useIsWide.js';
 import { t } from '../../../../i18n/index.js';
-import { DarkCard } from '../DarkCard.jsx';
 import { NextButton } from '../frame/NextButton.jsx';
 
 export function SignInGuide({ event }) {

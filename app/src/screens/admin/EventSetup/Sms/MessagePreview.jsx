@@ -1,13 +1,13 @@
 import Download from 'lucide-react-native/icons/download';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../../components/Button.jsx';
+import { DarkCard } from '../../../../components/DarkCard.jsx';
 import { Notice } from '../../../../components/Notice.jsx';
 import { Text } from '../../../../components/Text.jsx';
 import { useAttempt } from '../../../../components/useAttempt.js';
 import { useDevices } from '../../../../data/runtimeHooks.js';
 import { t } from '../../../../i18n/index.js';
 import { colors, corners, space } from '../../../../theme/index.js';
-import { DarkCard } from '../DarkCard.jsx';
 import { HandOn } from '../HandOn.jsx';
 import { faultOf, fillTemplate } from './smsTemplate.js';
 

@@ -1,8 +1,9 @@
 import Plus from 'lucide-react-native/icons/plus';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../../../components/Button.jsx';
+import { ButtonRow } from '../../../../components/ButtonRow.jsx';
 import { TextField } from '../../../../components/form/TextField.jsx';
 import { t } from '../../../../i18n/index.js';
 import { space } from '../../../../theme/index.js';
@@ -33,7 +34,7 @@ export function TemplateField({ event, value, onChange, ...field }) {
         inputStyle={styles.input}
       />
       <Group label={t('setup.sms.tagsTitle')} text={t('setup.sms.tagsText')}>
-        <View style={styles.buttons}>
+        <ButtonRow>
           {tagsOf(event).map(tag => (
             <Button
               key={tag}
@@ -52,7 +53,7 @@ export function TemplateField({ event, value, onChange, ...field }) {
               style={styles.tag}
             />
           )}
-        </View>
+        </ButtonRow>
       </Group>
     </>
   );
@@ -60,6 +61,5 @@ export function TemplateField({ event, value, onChange, ...field }) {
 
 const styles = StyleSheet.create({
   input: { minHeight: 264, lineHeight: 24 },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   tag: { paddingHorizontal: space.md, gap: space.xs },
 });

@@ -1,6 +1,7 @@
 import { routes } from '@lanterne/shared/api';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../../../components/Button.jsx';
+import { ButtonRow } from '../../../../components/ButtonRow.jsx';
 import { FormField } from '../../../../components/form/FormField.jsx';
 import { SubmitSheet } from '../../../../components/form/SubmitSheet.jsx';
 import { useCheckedForm } from '../../../../components/form/useCheckedForm.js';
@@ -9,7 +10,6 @@ import { useAccountForMutation } from '../../../../data/fieldApi.js';
 import { formatPerson } from '../../../../i18n/format.js';
 import { t } from '../../../../i18n/index.js';
 import { useEventId } from '../../../../navigation/eventId.js';
-import { space } from '../../../../theme/index.js';
 
 const MOST_NAMED = 12;
 // The server saves them one by one, and a whole field in one request could outlast its time limit.
@@ -55,16 +55,15 @@ export function AccountForSheet({ people, onSaved, onClose }) {
     >
       <Text color="muted">{namesOf(people)}</Text>
       <FormField multiline form={form} name="note" label={t('rollCall.account.note')} />
-      <View style={styles.usual}>
+      <ButtonRow>
         {USUAL_NOTES.map(key => t(`rollCall.account.usual.${key}`)).map(note => (
           <Button key={note} label={note} onPress={() => write(note)} style={styles.grow} />
         ))}
-      </View>
+      </ButtonRow>
     </SubmitSheet>
   );
 }
 
 const styles = StyleSheet.create({
-  usual: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   grow: { flexGrow: 1 },
 });

@@ -1,18 +1,21 @@
 import { rollCallCategoryOf } from '@lanterne/shared/rules';
 import { useState } from 'react';
+import { useTicks } from '../../../../components/form/useTicks.js';
 
 /**
  * Of the unaccounted: those `listed` among the rows, those `ticked`, and those whom HQ is `noting`.
  * A tick outlasts a search, so bibs read out over the radio can be gathered one by one.
  */
 export function useAccounting({ event, participants }, rows, now) {
-  const [ticks, setTicks] = useState({});
+  const ticks = useTicks();
   const [noting, setNoting] = useState(null);
   const isUnaccounted = person => rollCallCategoryOf(person, event, now) === 'unaccounted';
-  const isTicked = ({ id }) => ticks[id] === true;
-
+  const isTicked = ({ id }) => ticks.has(id);
   const tick = (people, isOn) =>
-    setTicks(held => ({ ...held, ...Object.fromEntries(people.map(({ id }) => [id, isOn])) }));
+    ticks.set(
+      people.map(({ id }) => id),
+      isOn,
+    );
 
   return {
     listed: rows.filter(isUnaccounted),

@@ -3,7 +3,7 @@ import { Cell } from '../../../../components/table/Cell.jsx';
 import { formatAgo, formatCoordinates } from '../../../../i18n/format.js';
 import { t } from '../../../../i18n/index.js';
 import { sizes } from '../../../../theme/index.js';
-import { batteryWords, guardianOf, whereaboutsOf } from '../words.js';
+import { describeBattery, guardianOf, whereaboutsOf } from '../words.js';
 import { QuickCall } from './QuickCall.jsx';
 
 export const statusColumn = statusOf => ({
@@ -37,7 +37,7 @@ export const lastFixColumn = now => ({
   draw: person => (
     <Cell
       text={person.lastFixAt && formatAgo(person.lastFixAt, now)}
-      detail={batteryWords(person)}
+      detail={describeBattery(person)}
     />
   ),
 });

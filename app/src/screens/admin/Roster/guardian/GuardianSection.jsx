@@ -4,6 +4,7 @@ import ShieldOff from 'lucide-react-native/icons/shield-off';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../../components/Button.jsx';
+import { ButtonRow } from '../../../../components/ButtonRow.jsx';
 import { CallButton } from '../../../../components/CallButton.jsx';
 import { Confirm } from '../../../../components/Confirm.jsx';
 import { Row } from '../../../../components/Row.jsx';
@@ -13,7 +14,7 @@ import { formatDayAndTime, formatPerson } from '../../../../i18n/format.js';
 import { t } from '../../../../i18n/index.js';
 import { space, stateColors } from '../../../../theme/index.js';
 import { guardianStandingOf } from '../../shared/personStatus.js';
-import { describeGuardian } from './describeGuardian.js';
+import { describeGuardianship } from './describeGuardianship.js';
 import { HistorySheet } from './HistorySheet.jsx';
 import { LinkButton } from './LinkButton.jsx';
 import { SignedFormSheet } from './SignedFormSheet.jsx';
@@ -46,7 +47,7 @@ export function GuardianSection({ participant, event }) {
         />
       </Row>
       {guardian && (
-        <Row title={guardian.name} detail={describeGuardian(guardian)}>
+        <Row title={guardian.name} detail={describeGuardianship(guardian)}>
           {guardianConsent && (
             <Button
               isIconOnly
@@ -60,7 +61,7 @@ export function GuardianSection({ participant, event }) {
           )}
         </Row>
       )}
-      <View style={styles.actions}>
+      <ButtonRow>
         {event.status !== 'ended' && <LinkButton participant={participant} style={styles.action} />}
         {guardianConsent ? (
           <Button
@@ -77,7 +78,7 @@ export function GuardianSection({ participant, event }) {
             style={styles.action}
           />
         )}
-      </View>
+      </ButtonRow>
 
       {task === 'history' && <HistorySheet {...sheet} />}
       {task === 'form' && <SignedFormSheet {...sheet} />}
@@ -98,6 +99,5 @@ export function GuardianSection({ participant, event }) {
 
 const styles = StyleSheet.create({
   section: { gap: space.sm, marginVertical: space.md },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   action: { flexGrow: 1 },
 });

@@ -8,7 +8,7 @@ import { useConsentRecordsQuery } from '../../../../data/consentApi.js';
 import { formatDayAndTime, formatPerson, joinFacts } from '../../../../i18n/format.js';
 import { t } from '../../../../i18n/index.js';
 import { space, stateColors } from '../../../../theme/index.js';
-import { describeGuardian } from './describeGuardian.js';
+import { describeGuardianship } from './describeGuardianship.js';
 
 const { tracking: YES, signalLost: NO, notStarted: NEITHER } = stateColors;
 const BARS = { given: YES, agreed: YES, confirmed: YES, refused: NO, withdrawn: NO, declined: NO };
@@ -19,7 +19,7 @@ function describe({ at, method, recordedBy, wordingVersion, guardian }, event) {
     t(`guardian.history.methods.${method}`, { by: recordedBy }),
     wordingVersion && t('guardian.history.wording', { version: wordingVersion }),
   );
-  return guardian ? `${joinFacts(guardian.name, describeGuardian(guardian))}\n${how}` : how;
+  return guardian ? `${joinFacts(guardian.name, describeGuardianship(guardian))}\n${how}` : how;
 }
 
 export function HistorySheet({ participant, event, onClose }) {

@@ -1,11 +1,11 @@
 import Send from 'lucide-react-native/icons/send';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../../../components/Button.jsx';
+import { ButtonRow } from '../../../../components/ButtonRow.jsx';
 import { ServerFileButton } from '../../../../components/ServerFileButton.jsx';
 import { useIsWide } from '../../../../components/useIsWide.js';
 import { t } from '../../../../i18n/index.js';
-import { space } from '../../../../theme/index.js';
 import { AskGuardiansSheet } from './AskGuardiansSheet.jsx';
 
 /** `participants` is the whole roster. */
@@ -13,7 +13,7 @@ export function MinorsTools({ participants, event }) {
   const [isAsking, setIsAsking] = useState(false);
   const isWide = useIsWide();
   return (
-    <View style={[styles.tools, !isWide && styles.grow]}>
+    <ButtonRow style={[styles.tools, !isWide && styles.grow]}>
       {event.status !== 'ended' && (
         <Button
           kind="strong"
@@ -37,11 +37,11 @@ export function MinorsTools({ participants, event }) {
           onClose={() => setIsAsking(false)}
         />
       )}
-    </View>
+    </ButtonRow>
   );
 }
 
 const styles = StyleSheet.create({
-  tools: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, gap: space.sm },
+  tools: { flexShrink: 1 },
   grow: { flexGrow: 1 },
 });

@@ -1,13 +1,12 @@
 import { routes } from '@lanterne/shared/api';
 import { GUARDIAN_BASES } from '@lanterne/shared/constants';
-import { Button } from '../../../../components/Button.jsx';
 import { Checkbox } from '../../../../components/form/Checkbox.jsx';
 import { FieldPair } from '../../../../components/form/FieldPair.jsx';
 import { FormField } from '../../../../components/form/FormField.jsx';
 import { SegmentedField } from '../../../../components/form/Segmented.jsx';
+import { SubmitSheet } from '../../../../components/form/SubmitSheet.jsx';
 import { useCheckedForm } from '../../../../components/form/useCheckedForm.js';
 import { Notice } from '../../../../components/Notice.jsx';
-import { Sheet } from '../../../../components/Sheet.jsx';
 import { useRecordGuardianConsentMutation } from '../../../../data/consentApi.js';
 import { formatDayAndTime, formatPerson } from '../../../../i18n/format.js';
 import { t } from '../../../../i18n/index.js';
@@ -37,24 +36,13 @@ export function SignedFormSheet({ participant, event, onClose }) {
   });
   const field = name => ({ form, name, label: t(`guardian.form.${name}`) });
 
-  const footer = (
-    <>
-      <Notice text={form.problem} />
-      <Button
-        isLarge
-        kind="action"
-        label={t('guardian.form.submit')}
-        isBusy={form.isBusy}
-        onPress={form.submit}
-      />
-    </>
-  );
   return (
-    <Sheet
+    <SubmitSheet
+      form={form}
       label={formatPerson(participant)}
       title={t('guardian.form.title')}
-      footer={footer}
-      hasChanges={form.hasChanges}
+      submitLabel={t('guardian.form.submit')}
+      problem={form.problem}
       onClose={onClose}
     >
       {guardian && !guardianConsent && (
@@ -89,6 +77,6 @@ export function SignedFormSheet({ participant, event, onClose }) {
         placeholder={t('guardian.form.wordingVersionExample')}
         onSubmitEditing={form.submit}
       />
-    </Sheet>
+    </SubmitSheet>
   );
 }

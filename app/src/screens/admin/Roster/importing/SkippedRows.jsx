@@ -11,7 +11,7 @@ import { space } from '../../../../theme/index.js';
 const ROWS_AT_ONCE = 50;
 
 const placeOf = ({ row, bib }) =>
-  joinFacts(t('roster.import.line', { row }), bib && t('roster.bib', { bib }));
+  joinFacts(t('roster.import.line', { row }), bib && t('common.bib', { bib }));
 
 /** A file imported again skips everyone in it, which would bury the few rows that need mending. */
 function withBulkLast(rows) {

@@ -2,7 +2,7 @@ import { joinFacts } from '../../../../i18n/format.js';
 import { t } from '../../../../i18n/index.js';
 
 /** All but their name, on one line. */
-export const describeGuardian = ({ relationship, phone, basis, guardianBib }) =>
+export const describeGuardianship = ({ relationship, phone, basis, guardianBib }) =>
   joinFacts(
     relationship,
     phone,
