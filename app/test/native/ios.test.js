@@ -19,7 +19,6 @@ test('every location question says who sees the position', () => {
   expect(info).toMatchObject({
     NSLocationWhenInUseUsageDescription: explained,
     NSLocationAlwaysAndWhenInUseUsageDescription: explained,
-    NSLocationTemporaryUsageDescriptionDictionary: { Safety: explained },
   });
 });
 

@@ -1,4 +1,4 @@
-import { bootPhone, nativeError, nativeModule, nothing } from './test/phone.js';
+import { bootPhone, nativeError, nativeModule, nothing, settle } from './test/phone.js';
 
 function launchSpeech(os) {
   const queue = [];
@@ -10,8 +10,11 @@ function launchSpeech(os) {
     speak: text => queue.push(text),
     stop: () => queue.splice(0),
   });
-  bootPhone(os, { TextToSpeech: native });
-  return { speech: require('./speech.js').speech, native, queue };
+  let tasks = 0;
+  const background = nativeModule({ beginBackgroundTask: () => ++tasks, finish: () => --tasks });
+  const { emit } = bootPhone(os, { TextToSpeech: native, RNBackgroundGeolocation: background });
+  const isKeptRunning = () => tasks > 0;
+  return { speech: require('./speech.js').speech, native, queue, emit, isKeptRunning };
 }
 
 test('a muted iPhone speaks, over music', async () => {
@@ -56,4 +59,26 @@ test('a phone with no engine says so and never rejects', async () => {
 
   expect(await speech.isReady()).toBe(false);
   expect(await speech.say('Tracking on')).toBe(false);
+});
+
+describe('an iPhone, which suspends an app once its GPS is off,', () => {
+  test('is kept running while any words remain', async () => {
+    const { speech, emit, isKeptRunning } = launchSpeech('ios');
+    await Promise.all([speech.say('Your alert is closed'), speech.say('You have finished')]);
+    await settle();
+
+    await emit('tts-finish', { utteranceId: 1 });
+
+    expect(isKeptRunning()).toBe(true);
+  });
+
+  test.each(['tts-finish', 'tts-cancel'])('is let go at %s', async ending => {
+    const { speech, emit, isKeptRunning } = launchSpeech('ios');
+    await speech.say('You have finished');
+    await settle();
+
+    await emit(ending, { utteranceId: 1 });
+
+    expect(isKeptRunning()).toBe(false);
+  });
 });

@@ -1,21 +1,13 @@
-import { Linking } from 'react-native';
 import BackgroundGeolocation, { Event } from 'react-native-background-geolocation';
-import { crashReports } from '../crashReports.js';
+import { runAwake } from '../backgroundTime.js';
 import { lifecycle } from '../lifecycle.js';
 import { createListeners } from '../listeners.js';
 import { isAndroid } from '../platform.js';
 import { createGps } from './gps.js';
-import { askPermission, readPermission } from './permission.js';
+import { askPermission, openSettings, readPermission } from './permission.js';
 import { fromLibrary, readCurrent } from './readings.js';
 
 const STARTING_EVENTS = [Event.Schedule, Event.EnabledChange, Event.Boot, Event.Terminate];
-
-/** With GPS off, iOS suspends the app within seconds unless it asks for time. */
-async function withBackgroundTime(work) {
-  if (isAndroid()) return work();
-  const taskId = await BackgroundGeolocation.startBackgroundTask();
-  await work().finally(() => BackgroundGeolocation.stopBackgroundTask(taskId));
-}
 
 export function createLocation() {
   const gps = createGps();
@@ -49,7 +41,6 @@ export function createLocation() {
     await wakes.tell();
   }
 
-  const runAwake = work => withBackgroundTime(work).catch(crashReports.report);
   const forward = name => params => runAwake(() => handleEvent({ name, params }));
   BackgroundGeolocation.onLocation(params => handleEvent({ name: Event.Location, params }));
   BackgroundGeolocation.onSchedule(forward(Event.Schedule));
@@ -68,7 +59,7 @@ export function createLocation() {
   return {
     permission: readPermission,
     askPermission,
-    openSettings: () => Linking.openSettings(),
+    openSettings,
     onPermissionChange: permissions.add,
     canStartUnseen: isAndroid(),
     schedule: gps.schedule,

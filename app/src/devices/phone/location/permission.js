@@ -1,4 +1,4 @@
-import { PermissionsAndroid } from 'react-native';
+import { Linking, PermissionsAndroid } from 'react-native';
 import BackgroundGeolocation, {
   AccuracyAuthorization,
   AuthorizationStatus,
@@ -9,8 +9,6 @@ import { isAndroid } from '../platform.js';
 import { storage } from '../storage.js';
 
 const ASKED_KEY = 'device.hasAskedForLocation';
-// Names a text under NSLocationTemporaryUsageDescriptionDictionary in Info.plist.
-const PRECISION_PURPOSE = 'Safety';
 const GRANTED = [AuthorizationStatus.Always, AuthorizationStatus.WhenInUse];
 const { ACCESS_COARSE_LOCATION, ACCESS_FINE_LOCATION } = PermissionsAndroid.PERMISSIONS;
 
@@ -49,12 +47,6 @@ async function askWhileInUse() {
   return request().finally(() => setRequest(LocationRequest.Always));
 }
 
-const askPrecise = () =>
-  isAndroid()
-    ? PermissionsAndroid.requestMultiple([ACCESS_FINE_LOCATION, ACCESS_COARSE_LOCATION])
-    : // It rejects when iOS shows no question. The permission then stays approximate, and says so.
-      BackgroundGeolocation.requestTemporaryFullAccuracy(PRECISION_PURPOSE).catch(() => {});
-
 /**
  * "While in use" comes first on both platforms. Android refuses any other order, and iOS would
  * report "always" at once but put its question later, to a phone in a pocket.
@@ -64,6 +56,15 @@ export async function askPermission() {
   const isGranted = GRANTED.includes(status) || (await askWhileInUse());
   await storage.set(ASKED_KEY, 'true');
   if (isGranted && status !== AuthorizationStatus.Always) await request();
-  if ((await readPermission()) === 'approximate') await askPrecise();
+  // iOS would grant precision only until the app is put away. There it must come from Settings.
+  if (isAndroid() && (await readPermission()) === 'approximate')
+    await PermissionsAndroid.requestMultiple([ACCESS_FINE_LOCATION, ACCESS_COARSE_LOCATION]);
   return readPermission();
+}
+
+/** The app's own page has no switch for the whole phone's location. iOS opens no other page. */
+export async function openSettings() {
+  if (isAndroid() && (await readPermission()) === 'off')
+    await Linking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS');
+  else await Linking.openSettings();
 }
