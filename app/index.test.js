@@ -32,6 +32,7 @@ function launchUnseen() {
     createPhoneRuntime({ location, notices }) {
       location.onReading(reading => heard.push(reading));
       notices.onAction(action => heard.push(action));
+      notices.onShown(() => heard.push('shown'));
     },
   }));
 
@@ -54,4 +55,12 @@ test('"I\'m OK" on a notice reaches the runtime with the app closed', async () =
   await tasks['app.notifee.notification-event']({ type: 2, detail });
 
   expect(heard).toEqual([{ actionId: 'ok', data: {} }]);
+});
+
+test('a timed notice wakes the runtime with the app closed', async () => {
+  const { tasks, heard } = launchUnseen();
+
+  await tasks['app.notifee.notification-event']({ type: 3, detail: { notification: {} } });
+
+  expect(heard).toEqual(['shown']);
 });

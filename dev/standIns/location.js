@@ -32,6 +32,7 @@ export function createStandInLocation(clock, settings) {
         [run, schedule] = [null, next];
       },
       async start(next) {
+        if (settings.refusesGps) throw new Error('The system refused to start GPS');
         [run, schedule] = [next, null];
       },
       async stop() {

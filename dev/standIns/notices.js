@@ -2,7 +2,7 @@ import { createListeners } from './listeners.js';
 
 /** `history` is every notice that was shown, `shown` those still there, and `timed` those to come. */
 export function createStandInNotices(clock, settings) {
-  const actions = createListeners();
+  const [actions, arrivals] = [createListeners(), createListeners()];
   const [history, shown, timed] = [[], new Map(), new Map()];
 
   function show(notice) {
@@ -24,6 +24,7 @@ export function createStandInNotices(clock, settings) {
         timed.delete(id);
       },
       onAction: actions.on,
+      onShown: arrivals.on,
     },
     history,
     shown,
@@ -33,8 +34,9 @@ export function createStandInNotices(clock, settings) {
       for (const { notice } of [...timed.values()].filter(({ at }) => at <= clock.now())) {
         timed.delete(notice.id);
         show(notice);
+        if (settings.canStartUnseen) arrivals.emit();
       }
     },
-    forgetApp: actions.clear,
+    forgetApp: () => [actions, arrivals].forEach(listeners => listeners.clear()),
   };
 }

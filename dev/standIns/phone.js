@@ -9,6 +9,7 @@ const HEALTHY_PHONE = {
   locationAnswer: 'always',
   timesAskedForLocation: 0,
   canStartUnseen: true,
+  refusesGps: false,
   areNoticesAllowed: true,
   areNoticesPunctual: true,
   hasSpeechEngine: true,

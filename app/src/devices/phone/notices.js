@@ -46,10 +46,12 @@ async function showAt(notice, at) {
 
 export function createNotices() {
   const actions = createListeners();
+  const arrivals = createListeners();
   // Showing takes more native calls than cancelling, so a cancel would otherwise overtake it.
   const inTurn = createTurns();
 
   async function handleEvent({ type, detail }) {
+    if (type === EventType.DELIVERED) await arrivals.tell();
     if (type !== EventType.ACTION_PRESS) return;
     await actions.tell({ actionId: detail.pressAction.id, data: detail.notification.data ?? {} });
   }
@@ -68,6 +70,7 @@ export function createNotices() {
     showAt: (notice, at) => inTurn(() => showAt(notice, at)),
     cancel: id => inTurn(() => notifee.cancelNotification(id)),
     onAction: actions.add,
+    onShown: arrivals.add,
     handleEvent,
   };
 }

@@ -9,6 +9,7 @@ const SYSTEM_GRACE_MS = 2 * MINUTE_MS;
 export function createGps({ devices, clock }) {
   const { location, notices, crashReports } = devices;
   let lastOrder = null;
+  let hasStarted = null;
 
   const reminder = () => ({
     id: REMINDER_ID,
@@ -17,29 +18,33 @@ export function createGps({ devices, clock }) {
     level: 'urgent',
   });
 
-  function give({ verb, from, until, notice }) {
-    if (verb === 'schedule') {
-      const remindAt = from + (location.canStartUnseen ? SYSTEM_GRACE_MS : 0);
-      return [location.schedule({ from, until, notice }), notices.showAt(reminder(), remindAt)];
+  async function start(options) {
+    try {
+      await location.start(options);
+      hasStarted = true;
+    } catch (error) {
+      // Android can refuse a start to an app out of sight. Opening the app tries again.
+      hasStarted = false;
+      throw error;
     }
-    const switched = verb === 'start' ? location.start({ until, notice }) : location.stop();
-    return [switched, notices.cancel(REMINDER_ID)];
+  }
+
+  function give({ verb, from, until, notice }) {
+    if (verb === 'start') return [start({ until, notice }), notices.cancel(REMINDER_ID)];
+    hasStarted = null;
+    if (verb === 'stop') return [location.stop(), notices.cancel(REMINDER_ID)];
+    const remindAt = from + (location.canStartUnseen ? SYSTEM_GRACE_MS : 0);
+    return [location.schedule({ from, until, notice }), notices.showAt(reminder(), remindAt)];
   }
 
   async function order(next) {
     if (JSON.stringify(next) === lastOrder) return;
     lastOrder = JSON.stringify(next);
-    try {
-      await Promise.all(give(next));
-    } catch (error) {
-      crashReports.report(error);
-      // Android can refuse a start to an app out of sight. Opening the app tries again.
-      if (next.verb === 'start') await notices.show(reminder());
-    }
+    await Promise.all(give(next).map(call => call.catch(crashReports.report)));
   }
 
   return {
-    async follow({ phase, ride: { window }, event, isAllowed }) {
+    async follow({ phase, ride: { window }, event, signal }) {
       const until = clock.toDevice(Date.parse(window.endAt));
       const notice = { title: t('voice.ongoing.title'), body: t('voice.ongoing.text', { event }) };
       if (phase === 'waiting') {
@@ -47,12 +52,14 @@ export function createGps({ devices, clock }) {
         await order({ verb: 'schedule', from, until, notice });
       } else if (phase !== 'open') {
         await order({ verb: 'stop' });
-      } else if (isAllowed) {
+      } else if (signal.isLocationAllowed) {
         // Without permission GPS is left as it is, so that it resumes when location is back on.
         await order({ verb: 'start', until, notice });
       }
     },
     stop: () => order({ verb: 'stop' }),
+    /** Whether the system took the order to start, or null while it has answered none. */
+    hasStarted: () => hasStarted,
     /** The system can undo an order by itself, so the next one is given even if it is a repeat. */
     distrust() {
       lastOrder = null;

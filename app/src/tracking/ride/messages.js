@@ -40,8 +40,9 @@ function aboutTracking(status, now) {
   if (phase === 'signed_out') return urgent('signedOut', { values: { context: signedOutBy } });
   if (phase === 'no_consent') return aboutConsent(status);
   if (phase !== 'open') return message(phase);
-  if (signal.isLocationAllowed === undefined) return null;
-  return signal.isLocationAllowed ? message('tracking') : urgent('permissionLost');
+  if (signal.isLocationAllowed === false) return urgent('permissionLost');
+  if (signal.isLocationAllowed === undefined || signal.hasGpsStarted === null) return null;
+  return signal.hasGpsStarted ? message('tracking') : urgent('notStarted');
 }
 
 function aboutCheck({ check, ride, phase, unsentAnswer }, now, lastKey) {
@@ -67,12 +68,19 @@ function aboutAnswer({ unsentAnswer, isOutboxFailing, receipt, check, alert }) {
   return urgent(alert ? 'okReceivedLate' : 'okReceived', { key: receipt.id });
 }
 
-function aboutAlert({ alert, event, phase, unsentAnswer, isOutboxFailing }, _now, lastKey) {
+function aboutUnsentHelp({ alert, isOutboxFailing, isTracking }) {
+  // With GPS off, the system soon stops running an app that is out of sight.
+  const words = isTracking ? 'helpUnsent' : 'helpUnsentUntracked';
+  return isOutboxFailing ? urgent(words, { about: alert.id }) : null;
+}
+
+function aboutAlert(status, _now, lastKey) {
+  const { alert, event, phase, unsentAnswer } = status;
   if (phase === 'signed_out') return alert && urgent('helpCutOff', { about: alert.id });
   if (!alert) return lastKey?.startsWith('alert') ? message('alertClosed') : null;
 
   const { id, kind, stage, promptId, responderName, isPressing } = alert;
-  if (stage === 'unsent') return isOutboxFailing ? urgent('helpUnsent', { about: id }) : null;
+  if (stage === 'unsent') return aboutUnsentHelp(status);
   if (stage === 'refused') {
     const number = event.emergencyPhone || t('voice.emergencyServices');
     return urgent('helpRefused', { about: id, values: { number } });

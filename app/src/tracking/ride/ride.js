@@ -80,6 +80,7 @@ export function createRide(runtime) {
   devices.location.onReading(on(reading => recorder.hear(reading).then(work)));
   devices.location.onWake(on(wake));
   devices.location.onPermissionChange(on(wake));
+  devices.notices.onShown(nudge);
   devices.push?.onMessage(on(feed.hearPush));
   devices.lifecycle.onResume(
     on(() => {

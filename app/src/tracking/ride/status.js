@@ -45,6 +45,8 @@ function describeRide(facts) {
     event: { ...event, ...ride.window },
     ride,
     phase,
+    /** Whether positions are being taken, as far as the window and the permission decide it. */
+    isTracking: phase === 'open' && signal.isLocationAllowed !== false,
     hasConsented: saved.hasConsented,
     signedOutBy,
     /** The stop check that waits for an answer. */
@@ -62,7 +64,17 @@ function describeRide(facts) {
   };
 }
 
-const gatherFacts = ({ memory, phase, requests, feed, readiness, recorder, uploader, buffer }) => ({
+const gatherFacts = ({
+  memory,
+  phase,
+  requests,
+  feed,
+  readiness,
+  gps,
+  recorder,
+  uploader,
+  buffer,
+}) => ({
   saved: memory.get(),
   phase: phase(),
   unsent: {
@@ -75,6 +87,7 @@ const gatherFacts = ({ memory, phase, requests, feed, readiness, recorder, uploa
   signal: {
     isLocationAllowed: readiness.isLocationAllowed(),
     isCheckingWindow: feed.isCheckingWindow(),
+    hasGpsStarted: gps.hasStarted(),
     hasGps: recorder.hasGps(),
     battery: recorder.battery(),
     connection: uploader.connection(),

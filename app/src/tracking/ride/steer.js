@@ -22,14 +22,15 @@ export async function steer(parts, status, clock) {
   const current = status.update();
   const { phase, signal } = current;
   const isEndInDoubt = phase === 'ended' && signal.isCheckingWindow;
-  const isTracking = phase === 'open' && signal.isLocationAllowed !== false;
+  const again = () => steer(parts, status, clock);
   await Promise.all([
     // First, because a phone may not speak from the background once GPS is off.
     announcer.announce(messagesFor(current, now, announcer.lastKey)),
-    !isEndInDoubt && gps.follow({ ...current, isAllowed: signal.isLocationAllowed }),
-    isTracking ? watchdog.postpone(Date.parse(current.event.endAt) - now) : watchdog.cancel(),
+    !isEndInDoubt &&
+      gps.follow(current).then(() => gps.hasStarted() !== signal.hasGpsStarted && again()),
+    watchdog.follow(current, now),
     phase !== 'open' && forgetPositions(parts, current, now),
-    ...rechecks.map(recheck => recheck.then(() => steer(parts, status, clock))),
+    ...rechecks.map(recheck => recheck.then(again)),
   ]);
   status.update();
 }
