@@ -4,7 +4,7 @@ import MapView from 'react-native-maps';
 import { DARK_STYLE } from './darkStyle.js';
 import { DotLayer } from './DotLayer.jsx';
 import { MarkerLayer } from './MarkerLayer.jsx';
-import { toCamera, toPosition, toRegion } from './regions.js';
+import { toCamera, toMapPadding, toPosition, toRegion } from './regions.js';
 import { ShapeLayer } from './ShapeLayer.jsx';
 
 const MOVE_MS = 250;
@@ -24,13 +24,25 @@ const OPTIONS = {
   showsIndoors: false,
 };
 
-function NativeMap({ label, size, camera, shapes, dots, markers, onPress, onCameraChange }) {
+function NativeMap({
+  label,
+  size,
+  camera,
+  padding,
+  shapes,
+  dots,
+  markers,
+  onPress,
+  onCameraChange,
+}) {
   const map = useRef(null);
   const markerTappedAt = useRef(-Infinity);
   const [isReady, setIsReady] = useState(false);
-  const [initialRegion] = useState(() => toRegion(camera, size));
+  const [initialRegion] = useState(() => toRegion(camera, size, padding));
 
-  const moveTo = useEffectEvent(next => map.current.animateToRegion(toRegion(next, size), MOVE_MS));
+  const moveTo = useEffectEvent(next =>
+    map.current.animateToRegion(toRegion(next, size, padding), MOVE_MS),
+  );
   useEffect(() => {
     if (isReady) moveTo(camera);
   }, [isReady, camera]);
@@ -54,9 +66,10 @@ function NativeMap({ label, size, camera, shapes, dots, markers, onPress, onCame
       {...OPTIONS}
       accessibilityLabel={label}
       style={StyleSheet.absoluteFill}
+      mapPadding={toMapPadding(size, padding)}
       initialRegion={initialRegion}
       onMapReady={() => setIsReady(true)}
-      onRegionChangeComplete={region => isReady && onCameraChange(toCamera(region, size))}
+      onRegionChangeComplete={region => isReady && onCameraChange(toCamera(region, size, padding))}
       onPress={tapMap}
     >
       <ShapeLayer shapes={shapes} />

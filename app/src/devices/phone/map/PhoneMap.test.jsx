@@ -78,6 +78,28 @@ test('the map is not moved before it is ready', () => {
   expect(animateToRegion.mock.lastCall[0].longitude).toBeCloseTo(at(5000).lon, 5);
 });
 
+describe('under a sheet', () => {
+  const covered = { layout: undefined, alerts: [help], padding: { bottom: 300 } };
+
+  test("the map maker's logo is moved clear of it", () => {
+    show(covered);
+
+    expect(mapView().props.mapPadding).toEqual({ top: 0, right: 0, bottom: 300, left: 0 });
+  });
+
+  test('the region is that of the uncovered part, as a padded map takes it', () => {
+    show(covered);
+
+    expect(animateToRegion.mock.lastCall[0].latitude).toBeCloseTo(help.lat, 5);
+  });
+
+  test('some room is always left, without which Android cannot move the map', () => {
+    show({ ...covered, padding: { bottom: 2 * PHONE.height } });
+
+    expect(mapView().props.mapPadding.bottom).toBeLessThan(PHONE.height);
+  });
+});
+
 test('a full field makes few markers, with the alert above them all', () => {
   show({ dots: fieldOf(2000), alerts: [help] });
 

@@ -4,8 +4,10 @@ import { toCamera, toRegion } from './regions.js';
 
 test.each(['ios', 'android'])('on %s, a view of a continent comes back as it was sent', os => {
   Platform.OS = os;
+  const padding = { top: 40, right: 60, bottom: 300 };
+  const region = toRegion({ lat: 42, lon: -110, zoom: 4 }, PHONE, padding);
 
-  const camera = toCamera(toRegion({ lat: 42, lon: -110, zoom: 4 }, PHONE), PHONE);
+  const camera = toCamera(region, PHONE, padding);
 
   expect(camera).toEqual({ lat: expect.closeTo(42), lon: expect.closeTo(-110), zoom: 4 });
 });
