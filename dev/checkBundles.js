@@ -4,13 +4,11 @@ import { mkdtempSync, readFileSync, rmSync, statSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { checkModules } from './bundleModules.js';
 
 const ROOT = path.resolve(import.meta.dirname, '..');
 const APP = path.join(ROOT, 'app');
 const PLATFORMS = ['android', 'ios'];
-const PHONE_DEVICES = 'app/src/devices/phone/index.js';
-const NOT_FOR_PHONES =
-  /^(dev|e2e|server|app\/web|app\/src\/devices\/browser|app\/(src\/.*\/)?test)\//;
 const HERMES_FOLDERS = { darwin: 'osx-bin', linux: 'linux64-bin', win32: 'win64-bin' };
 
 const resolveFromApp = createRequire(path.join(APP, 'package.json')).resolve;
@@ -32,18 +30,10 @@ function checkAutolinking() {
   console.log(`${libraries.length} native libraries autolink on both platforms`);
 }
 
-function checkModules(platform, sourceMap) {
-  const modules = JSON.parse(readFileSync(sourceMap, 'utf8')).sources.map(source =>
+const modulesOf = sourceMap =>
+  JSON.parse(readFileSync(sourceMap, 'utf8')).sources.map(source =>
     path.relative(ROOT, source).replaceAll(path.sep, '/'),
   );
-  if (!modules.includes(PHONE_DEVICES))
-    throw new Error(`The ${platform} bundle lacks ${PHONE_DEVICES}`);
-
-  const strays = modules.filter(file => NOT_FOR_PHONES.test(file));
-  if (strays.length > 0)
-    throw new Error(`The ${platform} bundle must not hold:\n${strays.join('\n')}`);
-  return modules.length;
-}
 
 function checkBundle(platform, folder) {
   const [bundle, sourceMap, bytecode] = ['bundle', 'map', 'hbc'].map(ending =>
@@ -59,7 +49,8 @@ function checkBundle(platform, folder) {
     `--sourcemap-output=${sourceMap}`,
     `--assets-dest=${folder}`,
   );
-  const moduleCount = checkModules(platform, sourceMap);
+  const modules = modulesOf(sourceMap);
+  checkModules(platform, modules);
 
   const hermes = packageFile(
     'hermes-compiler',
@@ -69,7 +60,7 @@ function checkBundle(platform, folder) {
   );
   run(hermes, ['-emit-binary', '-O', '-w', '-out', bytecode, bundle]);
   const sizeMb = (statSync(bytecode).size / 1e6).toFixed(1);
-  console.log(`${platform}: ${moduleCount} modules, ${sizeMb} MB of Hermes bytecode`);
+  console.log(`${platform}: ${modules.length} modules, ${sizeMb} MB of Hermes bytecode`);
 }
 
 const folder = mkdtempSync(path.join(tmpdir(), 'lanterne-bundles-'));

@@ -7,13 +7,10 @@ appId: app.lanterne
       all: allow
 - tapOn:
     id: field-eventCode
+# The keyboard covers the rest of the form. Its return key moves to the next field, then sends.
 - inputText: ${EVENT_CODE}
-- tapOn:
-    id: field-bib
+- pressKey: Enter
 - inputText: ${BIB}
-- tapOn:
-    id: field-name
+- pressKey: Enter
 - inputText: ${NAME}
-- scrollUntilVisible:
-    element: Sign in
-- tapOn: Sign in
+- pressKey: Enter
