@@ -1,9 +1,6 @@
 import { DEFAULT_CHECKPOINT_RADIUS_M, MINUTE_MS, TRACKING_LEAD_MIN } from '../constants/index.js';
-import { createCourseLine, distanceM } from '../geo/index.js';
-
-const LOOP_ENDS_WITHIN_M = 1000;
-// A course drawn by hand or recorded by GPS can miss the finish circle by this much.
-const LINE_ERROR_M = 50;
+import { createCourseLine } from '../geo/index.js';
+import { createCourse } from './course.js';
 
 export const windowOpensAt = startAt => startAt - TRACKING_LEAD_MIN * MINUTE_MS;
 
@@ -13,15 +10,6 @@ export function eventStatus({ isArmed, opensAt, endAt }, now) {
   if (now >= endAt) return 'ended';
   if (!isArmed) return 'draft';
   return now >= opensAt ? 'live' : 'armed';
-}
-
-/** How far into the race the course passes the finish for the last time; 0 if it never does. */
-function lastFinishPassM(line, finish, laps, isLoop) {
-  const passes = line.passesNear(finish, finish.radiusM + LINE_ERROR_M);
-  if (passes.length === 0) return 0;
-  const lastM = Math.max(...passes.map(pass => pass.alongM));
-  const isPastTheStartLine = isLoop && lastM < line.lengthM / 2;
-  return (isPastTheStartLine ? laps : laps - 1) * line.lengthM + lastM;
 }
 
 /**
@@ -40,23 +28,17 @@ export function createPlan({
 }) {
   const line = points && createCourseLine(points);
   const ofKind = wanted => checkpoints.filter(({ kind }) => kind === wanted);
-  const finish =
-    ofKind('finish')[0] ?? (line && { ...line.last, radiusM: DEFAULT_CHECKPOINT_RADIUS_M });
-  const isLoop = line !== null && distanceM(line.first, line.last) <= LOOP_ENDS_WITHIN_M;
+  const circleAt = point => ({ ...point, radiusM: DEFAULT_CHECKPOINT_RADIUS_M });
+  const start = ofKind('start')[0] ?? (line && circleAt(line.first));
+  const finish = ofKind('finish')[0] ?? (line && circleAt(line.last));
 
   return {
     opensAt: windowOpensAt(startAt),
     startAt,
     endAt,
     stopThresholdMs: stopThresholdSec * 1000,
-    course: line && {
-      line,
-      laps,
-      isLoop,
-      raceM: laps * line.lengthM,
-      finishM: lastFinishPassM(line, finish, laps, isLoop),
-    },
-    start: ofKind('start')[0] ?? line?.first ?? null,
+    course: line && createCourse(line, { laps, start, finish }),
+    start,
     finish,
     aidStations: ofKind('aid'),
     checkpoints,

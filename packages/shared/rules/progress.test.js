@@ -4,6 +4,9 @@ import { at, LOOP, OUT_AND_BACK, startTimeline } from './test/timeline.js';
 
 const laps = count => Array.from({ length: count }, () => LOOP.slice(1)).flat();
 const expectCovered = (day, metres) => expect(day.covered()).toBeCloseTo(metres, -1.5);
+const startAndFinishAt = (...place) => ({
+  checkpoints: ['start', 'finish'].map(kind => ({ kind, radiusM: 30, ...at(...place) })),
+});
 
 describe('distance', () => {
   test('is progress along the course, not the sum of the hops', () => {
@@ -49,6 +52,11 @@ describe('distance', () => {
 
   test('ignores an impossible jump', () => {
     expectCovered(startTimeline().rideTo(2000).wait(10).fix(at(9900)), 2000);
+  });
+
+  test('counts from a start that lies part of the way round a loop', () => {
+    const day = startTimeline({ course: LOOP, from: [500, 1000], ...startAndFinishAt(500, 1000) });
+    expectCovered(day.rideTo(0, 1000).rideTo(0).rideTo(300), 1800);
   });
 
   test('recovers when the very first fix was the wrong one', () => {
@@ -102,6 +110,66 @@ describe('the finish', () => {
       .rideAlong(laps(12))
       .rideTo(200);
     expect(day.log).toEqual([['finished', 4820]]);
+  });
+
+  test('is not a lap early because later laps were drawn closer to the road', () => {
+    const drawnWide = [
+      [1020, -20],
+      [1020, 1020],
+      [-20, 1020],
+      [0, 0],
+    ];
+    const day = startTimeline({ course: [[0, 0], ...drawnWide, ...laps(2)] });
+    expect(day.rideAlong(laps(3)).log).toEqual([['finished', 1200]]);
+  });
+
+  test('is not reached from a start pen that lies beside the middle of the course', () => {
+    const course = [
+      [0, 0],
+      [500, 0],
+      [500, 300],
+      [-250, 300],
+      [-250, -900],
+      [0, -900],
+      [0, 0],
+    ];
+    expect(
+      startTimeline({ course, from: [-250, 0] })
+        .fix()
+        .rideTo(400, 0, { mps: 4 }).log,
+    ).toEqual([]);
+  });
+
+  test('is a whole lap from a start that lies part of the way round a loop', () => {
+    const day = startTimeline({ course: LOOP, from: [500, 1000], ...startAndFinishAt(500, 1000) });
+    expect(day.rideAlong([[0, 1000], ...LOOP.slice(0, 3), [500, 1000]]).log).toEqual([
+      ['finished', 400],
+    ]);
+  });
+
+  test('is reached after a diversion that leaves out a part of the line', () => {
+    const course = [
+      [0, 0],
+      [2000, 0],
+      [2000, 1000],
+      [2300, 1000],
+      [2300, 0],
+      [9000, 0],
+    ];
+    expect(startTimeline({ course }).rideTo(9000).state).toBe('finished');
+  });
+
+  test('is not reached by a phone that wrongly places itself there for a while', () => {
+    expect(
+      startTimeline()
+        .rideTo(2000)
+        .stand(90, () => at(10_000)).state,
+    ).toBe('tracking');
+  });
+
+  test('once undone, is not reached again by riding away from it', () => {
+    const day = startTimeline({ course: LOOP }).rideAlong(LOOP).tell('result', { result: null });
+    expect(day.wait(60).reappearAt(600, 0).state).toBe('tracking');
   });
 
   test('is reached on an out-and-back', () => {

@@ -7,6 +7,7 @@ const STILL_RADIUS_M = 25;
 const STILL_SPEED_MPS = 0.5;
 const SHARE_AT_SPOT = 0.75;
 const STEADY_FROM = 0.6;
+const CREEPING_FROM = 0.9;
 const MOVED_ON_M = 50;
 export const FIXES_TO_BE_SURE = 3;
 
@@ -35,23 +36,36 @@ function isStillDespiteNoise(fixes, spot) {
   const isAtSpot = fix =>
     distanceM(fix, spot) <= STILL_RADIUS_M + Math.hypot(fix.accuracyM, spot.accuracyM);
   return (
+    fixes.length >= FIXES_TO_BE_SURE &&
     isAtSpot(fixes[0]) &&
     fixes.filter(isAtSpot).length >= SHARE_AT_SPOT * fixes.length &&
     !isProgressing(fixes)
   );
 }
 
+/** Steady travel to the very end, too slow to have left the spot yet. */
+function isCreeping(fixes) {
+  if (fixes.length < 2 * FIXES_TO_BE_SURE) return false;
+  const whole = trendOf(fixes);
+  const end = trendOf(fixes.slice(-Math.ceil(fixes.length / 3)));
+  return (
+    whole.steadiness >= CREEPING_FROM &&
+    whole.metres > STILL_RADIUS_M &&
+    end.speedMps > whole.speedMps / 2
+  );
+}
+
 /**
- * The longest stop that the fixes end in, as `{ since, lat, lon }`, or null. The fixes must show
- * it for at least `shortestMs`.
+ * The longest stop that the fixes end in, as `{ since, lat, lon, isCreeping }`, or null. The fixes
+ * must show it for at least `shortestMs`.
  */
 export function findStop(fixes, shortestMs) {
-  for (let from = 0; from <= fixes.length - FIXES_TO_BE_SURE; from += 1) {
+  for (let from = 0; from < fixes.length - 1; from += 1) {
     const run = fixes.slice(from);
     if (run.at(-1).t - run[0].t < shortestMs) return null;
     const spot = middleOf(run);
     if (!hasMovedOn(run, spot) && (isPlainlyStill(run) || isStillDespiteNoise(run, spot))) {
-      return { since: run[0].t, lat: spot.lat, lon: spot.lon };
+      return { since: run[0].t, lat: spot.lat, lon: spot.lon, isCreeping: isCreeping(run) };
     }
   }
   return null;

@@ -46,6 +46,20 @@ describe('a stop', () => {
     expect(haltAt2km().stand(400, wildOnce).log).toEqual(PROMPT_THEN_ALERT);
   });
 
+  test.each([500, 50_000])('is not hidden by a burst of fixes from %i m away', offM => {
+    const burst = index => (index >= 15 && index < 20 ? at(2000, offM) : {});
+    expect(haltAt2km().stand(400, burst).log).toEqual(PROMPT_THEN_ALERT);
+  });
+
+  test('is found from two fixes, when the phone gets no more', () => {
+    expect(
+      startTimeline({ from: [2000, 0] })
+        .fix()
+        .wait(400)
+        .fix().log,
+    ).toEqual([['prompt', 400]]);
+  });
+
   test('is not hidden by any wander within the stated accuracy', () => {
     const isAlerted = wander => {
       const day = haltAt2km().stand(420, index => ({
@@ -77,6 +91,17 @@ describe('a stop', () => {
 describe('slow progress', () => {
   test('is no stop, though the phone says speed 0', () => {
     expect(haltAt2km().rideTo(2400, 0, { mps: 0.3, speedMps: 0 }).log).toEqual([]);
+  });
+
+  test('into a dead zone is a lost signal, not a stop', () => {
+    expect(haltAt2km().rideTo(2200, 0, { mps: 0.4 }).wait(700).names()).toEqual(['signal_lost']);
+  });
+
+  test('that ends in stillness and then silence is a stop', () => {
+    expect(haltAt2km().rideTo(2200, 0, { mps: 0.4 }).stand(70).wait(300).names()).toEqual([
+      'prompt',
+      'stopped',
+    ]);
   });
 
   test('is no stop under a poor sky', () => {
@@ -147,6 +172,43 @@ describe('around the start', () => {
       'prompt',
       'stopped',
     ]);
+  });
+
+  test.each([
+    ['there is no course', null],
+    [
+      'the line begins far from the start',
+      [
+        [3000, 0],
+        [9000, 0],
+      ],
+    ],
+    [
+      'the start is late in the line of a loop',
+      [
+        [1000, 0],
+        [1000, 1000],
+        [-500, 1000],
+        [-500, 0],
+        [1000, 0],
+      ],
+    ],
+  ])('a fall just after setting off is checked when %s', (_what, course) => {
+    const checkpoints = [{ kind: 'start', radiusM: 30, ...at(0) }];
+    expect(startTimeline({ course, checkpoints }).rideTo(300).stand(400).names()).toEqual([
+      'prompt',
+      'stopped',
+    ]);
+  });
+
+  test('a stray fix down the course is not setting off', () => {
+    expect(startTimeline().stand(900, index => (index === 5 ? at(150) : {})).log).toEqual([]);
+  });
+
+  test('those called back for a later start are waiting again', () => {
+    const day = startTimeline().rideTo(400).rideTo(0).stand(120);
+    Object.assign(day.plan, { opensAt: 1_800_000, startAt: 3_600_000 });
+    expect(day.tell('time').wait(1200)).toMatchObject({ state: 'waiting', log: [] });
   });
 
   test('someone still at their hotel is first checked at the gun', () => {

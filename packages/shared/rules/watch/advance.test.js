@@ -61,6 +61,12 @@ describe('an open alert', () => {
     ]);
   });
 
+  test('sounds again for a new stop when its responder was left on scene at the old one', () => {
+    const day = alerting();
+    day.alert.status = 'on_scene';
+    expect(day.rideTo(5000).stand(300).names().slice(-2)).toEqual(['reassured', 'stopped']);
+  });
+
   test('is raised by something worse', () => {
     expect(askForHelp(alerting()).alert.kind).toBe('help');
   });

@@ -21,9 +21,11 @@ function caughtUpAt({ watch, listeningSince }) {
 
 const isWatched = ({ watch }) => watch.isTracking && !watch.result && watch.recent.length > 0;
 
-function isStopExcused({ plan, watch, alert }) {
-  const isWaitingToStart = !watch.progress.hasSetOff && isInStartArea(plan, watch.stop);
-  const isLookedAfter = watch.isKnownDown || alert?.status === 'on_scene';
+function isStopExcused({ plan, watch, alert, now }) {
+  // A start that is put back undoes everyone's setting off.
+  const hasSetOff = watch.progress.hasSetOff && now >= plan.startAt;
+  const isWaitingToStart = !hasSetOff && isInStartArea(plan, watch.stop);
+  const isLookedAfter = watch.isKnownDown || (alert?.status === 'on_scene' && !alert.isReassured);
   const isAnswered = watch.stopClockFrom !== null && lastFixOf(watch).t <= watch.stopClockFrom;
   return isWaitingToStart || isLookedAfter || isAnswered || aidStationAt(plan, watch.stop);
 }
@@ -33,6 +35,8 @@ export function stopDueAt(step) {
   if (!isWatched(step) || !watch.stop || isStopExcused(step)) return Infinity;
   const thresholdMs = plan.stopThresholdMs / (dangerZoneAt(plan, watch.stop) ? 2 : 1);
   const since = Math.max(watch.stop.since, watch.stopClockFrom ?? -Infinity);
+  // Silence counts as staying still, but not for someone last seen inching up a climb.
+  if (watch.stop.isCreeping && lastFixOf(watch).t < since + thresholdMs) return Infinity;
   const checkedFrom = !plan.course || watch.offCourseM > OFF_COURSE_M ? plan.startAt : -Infinity;
   return Math.max(since + thresholdMs, checkedFrom, caughtUpAt(step));
 }

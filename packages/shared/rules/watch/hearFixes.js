@@ -13,6 +13,8 @@ const SAMPLE_EVERY_MS = 8 * SECOND_MS;
 const LEFT_BEHIND_M = 300;
 const STILL_BEFORE_SILENCE_MS = MINUTE_MS;
 const FRESH_MS = MINUTE_MS;
+// Wrong fixes come in bursts, and several may fall within a few seconds.
+const LONGEST_BURST_MS = MINUTE_MS;
 
 /** Keeps the newest few fixes, and before them an even sample of one threshold's worth. */
 function remember({ stopThresholdMs }, recent, fix) {
@@ -21,7 +23,10 @@ function remember({ stopThresholdMs }, recent, fix) {
   if (sample > 0 && recent[sample].t - recent[sample - 1].t < SAMPLE_EVERY_MS) {
     recent.splice(sample, 1);
   }
-  const newest = recent.slice(-FIXES_TO_BE_SURE);
+  const newest = recent.filter(
+    (each, index) =>
+      each.t >= fix.t - LONGEST_BURST_MS || index >= recent.length - FIXES_TO_BE_SURE,
+  );
   const isOldestSpare = () =>
     recent[1].t <= fix.t - stopThresholdMs ||
     newest.every(each => distanceM(each, recent[0]) > LEFT_BEHIND_M);
@@ -31,7 +36,9 @@ function remember({ stopThresholdMs }, recent, fix) {
 /** When the phone keeps saying that it is far away, it was the earlier fix that was wrong. */
 function isBelievable(watch, lastFix, fix) {
   watch.jumpsInARow = lastFix && isImpossibleJump(lastFix, fix) ? watch.jumpsInARow + 1 : 0;
-  if (watch.jumpsInARow === FIXES_TO_BE_SURE) watch.jumpsInARow = 0;
+  if (watch.jumpsInARow >= FIXES_TO_BE_SURE && fix.t - lastFix.t > LONGEST_BURST_MS) {
+    watch.jumpsInARow = 0;
+  }
   return watch.jumpsInARow === 0;
 }
 
@@ -40,6 +47,8 @@ function travelTo(step, recent, fix) {
   const lastFix = recent.at(-1);
   if (lastFix?.t >= fix.t || !isBelievable(watch, lastFix, fix)) return;
 
+  // The way out of the circle after an undone finish must not finish them again.
+  const from = watch.isTracking && lastFix ? lastFix : fix;
   const before = watch.progress;
   const after = followCourse(plan, before, fix);
   const { name } = aidStationAt(plan, fix) ?? {};
@@ -47,7 +56,7 @@ function travelTo(step, recent, fix) {
   Object.assign(watch, { progress: after, isTracking: true, untracked: null });
   remember(plan, recent, fix);
 
-  if (crossesFinish(plan, { lastFix, fix, before, after })) {
+  if (crossesFinish(plan, { lastFix: from, fix, before, after })) {
     Object.assign(watch, { result: 'finished', prompt: null });
     step.happenings.push({ type: 'finished' });
   }

@@ -5,7 +5,7 @@ import { NO_PROGRESS } from '../progress.js';
 const NO_POSITIONS = {
   /** The fixes that a stop could be made of, oldest first, as [t, lat, lon, accuracyM, speedMps]. */
   recent: [],
-  /** `{ since, lat, lon }` while the fixes show them still. */
+  /** `{ since, lat, lon, isCreeping }` while the fixes show them still. */
   stop: null,
   /** Where they were when the prompt or alert began. Leaving it counts as moving on. */
   troubleSpot: null,
@@ -53,13 +53,13 @@ export const withoutPositions = watch => ({
   progress: { ...watch.progress, placedFix: null },
 });
 
-export function stateOf({ watch, alert, hasConsent }) {
+export function stateOf({ plan, watch, alert, hasConsent, now }) {
   if (watch.result) return watch.result;
   if (watch.hasEnded) return 'ended';
   if (watch.prompt) return 'stopped';
   if (alert) return 'alerting';
   if (!hasConsent) return 'registered';
-  return watch.isTracking ? 'tracking' : 'waiting';
+  return watch.isTracking && now >= plan.opensAt ? 'tracking' : 'waiting';
 }
 
 /** Opens an alert, or sounds the open one again and raises its kind if this is worse. */
