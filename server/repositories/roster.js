@@ -16,3 +16,11 @@ export function insertParticipants(db, eventId, people) {
 
 export const deleteParticipant = (db, id) =>
   db.query('DELETE FROM participants WHERE id = $1', [id]);
+
+export const listLedMinors = (db, eventId) =>
+  queryRows(
+    db,
+    `SELECT id, guardian FROM participants
+     WHERE event_id = $1 AND guardian ->> 'guardianBib' IS NOT NULL ORDER BY id`,
+    [eventId],
+  );

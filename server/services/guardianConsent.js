@@ -11,6 +11,7 @@ import {
 } from '../repositories/consentRecords.js';
 import { closeGuardianLinks } from '../repositories/guardianLinks.js';
 import { findParticipantByBib, listParticipants } from '../repositories/participants.js';
+import { listLedMinors } from '../repositories/roster.js';
 import { participantView } from '../views/participant.js';
 import { changeAlert } from './alerts.js';
 import { endConsent } from './consent.js';
@@ -116,6 +117,21 @@ export async function changeMinorFlag(tx, participant, isMinor, session) {
     : await changeParticipant(tx, participant, { changes: { isMinor } });
   await spreadTheNews(tx, changed);
   return changed;
+}
+
+/**
+ * Points the minors whom `adult` leads at `guardianBib`, or with null at nobody, since the old bib
+ * may go to a stranger. The log keeps the bib as it was given.
+ */
+export async function moveLedMinors(tx, adult, guardianBib) {
+  const isLed = ({ guardian }) => bibKey(guardian.guardianBib ?? '') === adult.bibKey;
+  for (const { id } of (await listLedMinors(tx.db, adult.eventId)).filter(isLed)) {
+    await withParticipant(tx, id, async (_tx, minor) => {
+      if (!isLed(minor)) return;
+      const changes = { guardian: { ...minor.guardian, guardianBib } };
+      await spreadTheNews(tx, await changeParticipant(tx, minor, { changes }));
+    });
+  }
 }
 
 /** Either the name or the bib may have been corrected in the file since. */

@@ -6,7 +6,7 @@ import { findNewestAlertOf } from '../repositories/alerts.js';
 import { deleteParticipant, insertParticipants, listBibs } from '../repositories/roster.js';
 import { participantView } from '../views/participant.js';
 import { withLockedEvent } from './events.js';
-import { changeMinorFlag } from './guardianConsent.js';
+import { changeMinorFlag, moveLedMinors } from './guardianConsent.js';
 import { endSessionsOf } from './sessions.js';
 import { changeParticipant, loadParticipant, withParticipant } from './watch.js';
 
@@ -49,6 +49,8 @@ export const editParticipant = (ctx, session, id, { isMinor, ...details }) =>
     const changes = { ...details, bibKey: bibKey(details.bib ?? participant.bib) };
     const renamed = await changeParticipant(tx, participant, { changes });
     const edited = await changeMinorFlag(tx, renamed, isMinor ?? participant.isMinor, session);
+    const leadsAs = edited.isMinor ? null : edited.bib;
+    if (leadsAs !== participant.bib) await moveLedMinors(tx, participant, leadsAs);
     tellHq(tx, edited.eventId, 'changed', ROSTER_CHANGED);
     tellPhone(tx, id, 'changed', ROSTER_CHANGED);
     return participantView(edited);
@@ -81,5 +83,6 @@ export const removeParticipant = (ctx, id) =>
     await checkMayBeRemoved(tx, participant);
     await endSessionsOf(tx, id, 'SIGNED_OUT');
     await deleteParticipant(tx.db, id);
+    await moveLedMinors(tx, participant, null);
     tellHq(tx, participant.eventId, 'changed', ROSTER_CHANGED);
   });

@@ -1,6 +1,7 @@
 import { SOCKET_REFUSED } from '@lanterne/shared/api';
 import { MINUTE_MS } from '@lanterne/shared/constants';
 import { beforeEach, expect, test } from 'vitest';
+import { SAMPLE_GUARDIAN } from '../../dev/guardianLink.js';
 import { openFeed } from '../../dev/openFeed.js';
 import { riderScene } from '../test/scenes.js';
 import { useTestServer } from '../test/testServer.js';
@@ -83,4 +84,20 @@ test('removal cannot erase the record of an incident', async () => {
   const { id } = await rider.call('requestHelp');
   await event.call('markFalseAlarm', { id });
   await expect(remove()).rejects.toMatchObject({ status: 409, code: 'ALERT_ON_RECORD' });
+});
+
+test.each([
+  ['follows a change of their bib', () => edit({ bib: '900' }), '900'],
+  ['is dropped when they are removed', remove, null],
+  ['is dropped when they turn out to be a minor', () => edit({ isMinor: true }), null],
+])("a minor's tie to the adult who leads them %s", async (_what, change, guardianBib) => {
+  const minor = await event.register({ isMinor: true });
+  await event.call('recordGuardianConsent', {
+    id: minor.id,
+    ...SAMPLE_GUARDIAN,
+    basis: 'led_by_guardian',
+    guardianBib: `0${rider.bib}`,
+  });
+  await change();
+  expect((await event.find(minor)).guardian).toMatchObject({ decision: 'given', guardianBib });
 });
