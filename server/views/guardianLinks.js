@@ -18,7 +18,7 @@ export async function linkFilesView(links, serverUrl) {
     const { bib, name, group } = link.minor;
     const { url, message } = linkView(link, serverUrl);
     const qrSvg = await QRCode.toString(url, { type: 'svg', margin: 0 });
-    slips.push({ bib, name, group, event: link.event, url, message, qrSvg });
+    slips.push({ bib, name, group, url, message, qrSvg });
     // Each code takes a few milliseconds, and a live event's requests must not wait for them all.
     await setImmediate();
   }
@@ -27,6 +27,6 @@ export async function linkFilesView(links, serverUrl) {
   return {
     count: links.length,
     csv: toCsv([['Bib', 'Child', 'Group', 'Link', 'Message'], ...rows]),
-    slips: renderGuardianPage('slips', { slips }),
+    slips: renderGuardianPage('slips', { slips, event: links[0]?.event }),
   };
 }

@@ -1,8 +1,7 @@
 import { readFileSync } from 'node:fs';
-import { Eta } from 'eta';
 import { DateTime } from 'luxon';
+import { templates } from '../templates.js';
 
-const eta = new Eta({ views: import.meta.dirname, cache: true });
 const stylesheet = name => readFileSync(new URL(`${name}.css`, import.meta.url), 'utf8');
 const css = { page: stylesheet('page'), slips: stylesheet('slips') };
 
@@ -13,4 +12,4 @@ const formatter = pattern => (moment, event) =>
 const formats = { time: formatter('HH:mm'), date: formatter('ccc d LLL yyyy') };
 
 export const renderGuardianPage = (name, data) =>
-  eta.render(`./${name}`, { ...data, ...formats, css });
+  templates.render(`./guardian/${name}`, { ...data, ...formats, css });
