@@ -1,3 +1,4 @@
+import { SECOND_MS } from '@lanterne/shared/constants';
 import { act } from '@testing-library/react-native';
 import { iso, SAMPLE_START, sampleAlert, sampleRecords } from '../../dev/standIns/records.js';
 import { openSection, sampleEntrant } from './organizer.js';
@@ -48,7 +49,13 @@ export async function openWatching(section, { detail, ...options } = {}) {
     placeName: 'Post 2',
     placeDistanceM: 640,
   }));
-  const tell = (type, data) => act(async () => backend.tell(type, data));
+
+  async function tell(type, data) {
+    // An alert that came right after another would wait for the feed's next batch.
+    await act(() => jest.advanceTimersByTimeAsync(SECOND_MS));
+    await act(async () => backend.tell(type, data));
+  }
+
   return {
     ...standIns,
     change,

@@ -1,9 +1,6 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { openAsOrganizer, ORGANIZER, press } from './organizer.js';
-import { sampleChecklist, sampleEvent, sampleLayout } from './setupSamples.js';
+import { openAsOrganizer, ORGANIZER, press, sampleEvent } from './organizer.js';
+import { sampleChecklist, sampleLayout } from './setupSamples.js';
 import { createStandIns } from './standIns.js';
-
-export { ORGANIZER, press };
 
 /** Opens the app as an administrator. Each of `replies` is a route's standing answer. */
 export async function openEvents(replies) {
@@ -39,12 +36,3 @@ export async function openSetup({ step, event, ...replies } = {}) {
   if (step) await press(step);
   return standIns;
 }
-
-async function fire(finding, name, ...args) {
-  const element = await finding;
-  await act(async () => fireEvent(element, name, ...args));
-}
-
-export const type = (label, text) => fire(screen.findByLabelText(label), 'changeText', text);
-export const tapMap = position => fire(screen.findByLabelText('Course map'), 'tap', position);
-export const drag = (name, position) => fire(screen.findByLabelText(name), 'drop', position);

@@ -80,6 +80,10 @@ export function answerAsHq({ backend, clock }, { participants = [], alerts = [] 
 }
 
 export async function openAsOrganizer(phone) {
+  // The tabs and lists redraw on timers, which would otherwise fire between a test's steps.
+  jest.useFakeTimers({
+    doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate', 'clearImmediate'],
+  });
   const { session } = await renderApp(phone);
   await act(() => session.set({ role: 'admin', token: 'stand-in', admin: ORGANIZER }));
 }

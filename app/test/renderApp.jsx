@@ -1,6 +1,7 @@
 import { act, render, screen } from '@testing-library/react-native';
 import { TextInput } from 'react-native';
 import { ListMap } from '../../dev/standIns/ListMap.jsx';
+import { api } from '../src/data/api.js';
 import { PhoneApp } from '../src/PhoneApp.jsx';
 import { createPhoneRuntime } from '../src/phoneRuntime.js';
 
@@ -10,11 +11,16 @@ function TypedDateTime({ label, value, onChange }) {
 
 let open = null;
 
+/** The store's cache timers would outlive the screens by a minute, and keep Jest from exiting. */
+const emptyCache = ({ store }) => store.dispatch(api.util.resetApiState());
+
 afterEach(() => {
-  const phone = open;
+  if (!open) return;
+  const { phone, runtime } = open;
   open = null;
-  phone?.kill();
-  expect(phone?.log.crashes ?? []).toEqual([]);
+  phone.kill();
+  emptyCache(runtime);
+  expect(phone.log.crashes).toEqual([]);
 });
 
 /**
@@ -22,14 +28,17 @@ afterEach(() => {
  * A crash report fails the test.
  */
 export async function renderApp(phone, devices) {
-  if (open) screen.unmount();
-  open = phone;
+  if (open) {
+    screen.unmount();
+    emptyCache(open.runtime);
+  }
   const runtime = createPhoneRuntime({
     ...phone.launch(),
     Map: ListMap,
     DateTimePicker: TypedDateTime,
     ...devices,
   });
+  open = { phone, runtime };
   render(<PhoneApp runtime={runtime} />);
   await act(() => runtime.ready);
   return runtime;

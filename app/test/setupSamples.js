@@ -2,9 +2,6 @@ import { randomUUID } from 'node:crypto';
 import { sampleRecords } from '../../dev/standIns/records.js';
 import { pointAt } from '../../dev/testEvent.js';
 
-export { sampleEvent } from './organizer.js';
-export { pointAt };
-
 const records = sampleRecords();
 
 export const saved = fields => ({ id: randomUUID(), eventId: records.event.id, ...fields });

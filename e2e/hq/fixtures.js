@@ -1,8 +1,8 @@
 import AxeBuilder from '@axe-core/playwright';
 import { test as base, expect } from '@playwright/test';
 import { ADMIN_LOGIN } from '../../dev/logins.js';
-import { startStandInServer } from '../../dev/standInServer.js';
 import { createRunningClock } from '../../dev/standIns/clock.js';
+import { startStandInServer } from '../../dev/standInServer.js';
 
 // Chromium logs every refused request and dropped socket, which tests cause on purpose.
 const NETWORK_NOISE = /Failed to load resource|WebSocket connection/;
@@ -37,8 +37,19 @@ export async function openHq(page, server, address = '/', { email, password } = 
   await page.getByRole('button', { name: 'Sign in' }).click();
 }
 
+/** A spinner never ends, so it is not waited for. */
+const animationsEnded = page =>
+  page.evaluate(async () => {
+    const ending = document
+      .getAnimations()
+      .filter(({ effect }) => effect.getTiming().iterations !== Infinity);
+    await Promise.allSettled(ending.map(({ finished }) => finished));
+  });
+
 /** What axe rates serious or critical on the page, one line each. */
 export async function seriousAxeFindings(page) {
+  // A sheet that is still fading in has too little contrast.
+  await animationsEnded(page);
   const { violations } = await new AxeBuilder({ page }).analyze();
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')

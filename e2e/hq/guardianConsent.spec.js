@@ -1,12 +1,12 @@
-import { readFile } from 'node:fs/promises';
 import { expect } from '@playwright/test';
 import { createGuardianLink, guardianAt } from '../../dev/guardianLink.js';
 import { createTestEvent } from '../../dev/testEvent.js';
 import { openHq, seriousAxeFindings, test } from './fixtures.js';
+import { button, download } from './steps.js';
 
 const LINK = /http:\S+\/guardian\/[\w-]+/;
 
-const click = (page, name) => page.getByRole('button', { name, exact: true }).last().click();
+const click = (page, name) => button(page, name).last().click();
 
 async function addMinor(server) {
   const event = await createTestEvent(server);
@@ -31,11 +31,6 @@ async function openSheet(page, server, event) {
 async function openLackingConsent(page, server, event) {
   await openHq(page, server, `/events/${event.id}/roster`);
   await page.getByText('Minors lacking consent').click();
-}
-
-async function download(page, name) {
-  const [file] = await Promise.all([page.waitForEvent('download'), click(page, name)]);
-  return readFile(await file.path(), 'utf8');
 }
 
 test('a signed form is recorded, and shows in the history', async ({ page, server }) => {
@@ -97,7 +92,7 @@ test('sixty guardians are asked with one file', async ({ page, server }) => {
   await openLackingConsent(page, server, event);
   await click(page, 'Ask guardians');
   await click(page, 'Make 60 links');
-  const csv = await download(page, 'Save for a mail merge (CSV)');
+  const { text: csv } = await download(page, 'Save for a mail merge (CSV)');
   expect(csv).toMatch(/^\uFEFFBib,Child,Group,Link,Message\r\n1,김서연 1,/);
   expect(new Set(csv.match(new RegExp(LINK, 'g'))).size).toBe(60);
 });
@@ -116,7 +111,8 @@ test('links that were neither saved nor printed are not closed away unasked', as
 
 test('the consent records are exported from the roster', async ({ page, server }) => {
   await openLackingConsent(page, server, (await addTrackedMinor(server)).event);
-  expect(await download(page, 'Export consent records')).toContain('Min Lee,Minor confirmed');
+  const { text: csv } = await download(page, 'Export consent records');
+  expect(csv).toContain('Min Lee,Minor confirmed');
 });
 
 test('deleting the positions of someone on the course warns that tracking ends', async ({
@@ -131,20 +127,20 @@ test('deleting the positions of someone on the course warns that tracking ends',
   await expect.poll(() => event.call('listFixes', { id: minor.id })).toEqual([]);
 });
 
-test("axe finds nothing serious at HQ's sign-in", async ({ page, server }) => {
+test("HQ's sign-in has no serious accessibility findings", async ({ page, server }) => {
   await page.goto(`${server.url}/hq`);
   await page.getByLabel('Email').waitFor();
   expect(await seriousAxeFindings(page)).toEqual([]);
 });
 
-for (const [button, title] of [
+for (const [action, title] of [
   ['Record signed form', 'Record a signed form'],
   ['Make a link', 'Link for the guardian'],
   ['History', 'Consent history'],
 ]) {
-  test(`axe finds nothing serious in "${title}"`, async ({ page, server }) => {
+  test(`"${title}" has no serious accessibility findings`, async ({ page, server }) => {
     await openSheet(page, server, (await addMinor(server)).event);
-    await click(page, button);
+    await click(page, action);
     await page.getByRole('dialog', { name: title }).waitFor();
     expect(await seriousAxeFindings(page)).toEqual([]);
   });

@@ -83,17 +83,19 @@ test('a long name fits a small phone', async ({ page, server }) => {
   expect(await page.evaluate(() => document.documentElement.scrollWidth)).toBe(360);
 });
 
-test('axe finds nothing serious on any of its pages', async ({ page, server }) => {
-  const { link } = await openLink(page, server);
-  const afterAnswering = answer => link.send(answer).then(() => page.goto(link.url));
-  for (const show of [
-    () => page.reload(),
-    () => agree(page).then(() => page.getByRole('alert').waitFor()),
-    () => afterAnswering('agree'),
-    () => afterAnswering('withdraw'),
-    () => page.goto(link.url.slice(0, -1)),
-  ]) {
-    await show();
+const afterAnswering = answer => (page, link) => link.send(answer).then(() => page.reload());
+
+for (const [name, steps] of Object.entries({
+  'the form': [],
+  'a form with mistakes': [agree, page => page.getByRole('alert').waitFor()],
+  'a given consent': [afterAnswering('agree')],
+  'a withdrawn consent': [afterAnswering('agree'), afterAnswering('withdraw')],
+  'a broken link': [(page, link) => page.goto(link.url.slice(0, -1))],
+})) {
+  test(`${name} has no serious accessibility findings`, async ({ page, server }) => {
+    const { link } = await openLink(page, server);
+    for (const step of steps) await step(page, link);
+
     expect(await seriousAxeFindings(page)).toEqual([]);
-  }
-});
+  });
+}

@@ -2,7 +2,8 @@ import { distanceM } from '@lanterne/shared/geo';
 import { expect } from '@playwright/test';
 import { pointAt } from '../../dev/testEvent.js';
 import { seriousAxeFindings, test } from './fixtures.js';
-import { button, openSetup } from './setupSteps.js';
+import { openSetup } from './setupSteps.js';
+import { button } from './steps.js';
 
 const mapOf = page => page.getByLabel('Course map');
 
@@ -88,7 +89,7 @@ test('a danger zone that overlaps an aid station is pointed out', async ({ page,
   await expect(page.getByText('Danger zone 1 overlaps Mill Bridge')).toBeVisible();
 });
 
-test('the place editor has no serious axe findings', async ({ page, server }) => {
+test('the place editor has no serious accessibility findings', async ({ page, server }) => {
   await openMap(page, server);
   await button(page, 'Add danger zone').click();
   await page.getByLabel('At kilometre').fill('7');

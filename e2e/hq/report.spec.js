@@ -1,8 +1,8 @@
-import { readFile } from 'node:fs/promises';
 import { MINUTE_MS } from '@lanterne/shared/constants';
 import { expect } from '@playwright/test';
 import { createTestEvent } from '../../dev/testEvent.js';
 import { openHq, seriousAxeFindings, test } from './fixtures.js';
+import { download } from './steps.js';
 
 const THE_RESCUE = /김서연.*Help request.*Moto 1.*1 min.*4 min.*Treated.*Grazed knee/s;
 
@@ -35,14 +35,10 @@ test('the printed page tells the same story', async ({ page }) => {
 });
 
 test('the CSV file is marked as UTF-8, so a spreadsheet shows Korean names', async ({ page }) => {
-  const downloading = page.waitForEvent('download');
-  await page.getByRole('button', { name: 'Download CSV' }).click();
-  const download = await downloading;
+  const { name, text } = await download(page, 'Download CSV');
 
-  expect(download.suggestedFilename()).toBe('Larch Valley Ten safety report.csv');
-  expect(await readFile(await download.path(), 'utf8')).toMatch(
-    /^\uFEFFOpened,.*,김서연,.*,Treated,/s,
-  );
+  expect(name).toBe('Larch Valley Ten safety report.csv');
+  expect(text).toMatch(/^\uFEFFOpened,.*,김서연,.*,Treated,/s);
 });
 
 test('the report has no serious accessibility findings', async ({ page }) => {

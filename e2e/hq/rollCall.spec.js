@@ -88,14 +88,15 @@ test("a row's call button shows the number without opening the row", async ({ pa
   await expect(page.getByRole('button', { name: 'Copy coordinates' })).toHaveCount(0);
 });
 
-test('neither board has serious accessibility findings', async ({ page, server }) => {
-  const { event } = await openNearTheEnd(page, server);
-  await event.register({ name: 'Yuna Cho', group: 'Juniors', isMinor: true });
-  await server.pass(8 * MINUTE_MS);
-  await expect(heading(page, '2 unaccounted for')).toBeVisible();
-  expect(await seriousAxeFindings(page)).toEqual([]);
+for (const board of ['Roll call', 'Start board']) {
+  test(`"${board}" has no serious accessibility findings`, async ({ page, server }) => {
+    const { event } = await openNearTheEnd(page, server);
+    await event.register({ name: 'Yuna Cho', group: 'Juniors', isMinor: true });
+    await server.pass(8 * MINUTE_MS);
+    await expect(heading(page, '2 unaccounted for')).toBeVisible();
+    await page.getByRole('radio', { name: board }).click();
+    await expect(page.getByRole('table', { name: board })).toBeVisible();
 
-  await page.getByRole('radio', { name: 'Start board' }).click();
-  await expect(page.getByRole('table', { name: 'Start board' })).toBeVisible();
-  expect(await seriousAxeFindings(page)).toEqual([]);
-});
+    expect(await seriousAxeFindings(page)).toEqual([]);
+  });
+}

@@ -1,8 +1,7 @@
-import { readFile } from 'node:fs/promises';
 import { expect } from '@playwright/test';
 import { createTestEvent } from '../../dev/testEvent.js';
 import { openHq, seriousAxeFindings, test } from './fixtures.js';
-import { chooseFile } from './setupSteps.js';
+import { chooseFile, download } from './steps.js';
 
 const HEADER = 'bib,name,group,phone,minor';
 const FIVE_ROWS = `${HEADER}
@@ -51,9 +50,7 @@ test('a file with no word of age is imported once all are said to be adults', as
 
 test('the downloaded template imports once it is filled in', async ({ page, server }) => {
   await openRoster(page, server);
-  const downloading = page.waitForEvent('download');
-  await page.getByRole('button', { name: 'Download template' }).click();
-  const template = await readFile(await (await downloading).path(), 'utf8');
+  const { text: template } = await download(page, 'Download template');
 
   await importFile(page, `${template}7,Min Lee,Open,010-5550-0101,no\r\n`);
 
@@ -100,17 +97,17 @@ test('the last of 2,000 rows can be scrolled to', async ({ page, server }) => {
   await expect(page.getByRole('button', { name: 'Rider 2000' })).toBeInViewport();
 });
 
-test('the roster and its sheet have no serious accessibility findings', async ({
-  page,
-  server,
-}) => {
+test('the roster has no serious accessibility findings', async ({ page, server }) => {
   await openRoster(page, server, FIVE_ROWS);
   await expect(page.getByRole('table')).toBeVisible();
-  expect(await seriousAxeFindings(page)).toEqual([]);
 
+  expect(await seriousAxeFindings(page)).toEqual([]);
+});
+
+test("a minor's sheet has no serious accessibility findings", async ({ page, server }) => {
+  await openRoster(page, server, FIVE_ROWS);
   await page.getByRole('button', { name: '김서연' }).click();
   await expect(page.getByRole('dialog', { name: '김서연' })).toBeVisible();
-  // A sheet that is still fading in has too little contrast.
-  await page.waitForFunction(() => document.getAnimations().length === 0);
+
   expect(await seriousAxeFindings(page)).toEqual([]);
 });

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { readFile } from 'node:fs/promises';
 import { expect } from '@playwright/test';
 import { ADMIN_LOGIN } from '../../dev/logins.js';
 import { createTestEvent, TEST_COURSE_GPX } from '../../dev/testEvent.js';
 import { openHq, seriousAxeFindings, test } from './fixtures.js';
-import { button, chooseFile, openSetup } from './setupSteps.js';
+import { openSetup } from './setupSteps.js';
+import { button, chooseFile, download } from './steps.js';
 
 const ROSTER = 'bib,name,group,phone,minor\n101,Min Lee,Open,,no\n102,Ana Ruiz,Open,,no';
 
@@ -78,10 +78,8 @@ test('a new administrator gets from two files to an armed event and its SMS', as
 
   await button(page, 'Arm event').click();
   await button(page, 'Get the SMS text').click();
-  const downloading = page.waitForEvent('download');
-  await button(page, 'Download').click();
+  const { text: sms } = await download(page, 'Download');
 
-  const sms = await readFile(await (await downloading).path(), 'utf8');
   const [event] = await admin.call('listEvents');
   expect(event).toMatchObject({
     status: 'armed',
@@ -151,7 +149,7 @@ for (const [step, landmark] of Object.entries({
   responders: 'Add responder',
   sms: 'Download',
 })) {
-  test(`the ${step} step has no serious axe findings`, async ({ page, server }) => {
+  test(`the ${step} step has no serious accessibility findings`, async ({ page, server }) => {
     await openSetup(page, server, step);
     await expect(button(page, landmark)).toBeVisible();
 
@@ -159,7 +157,7 @@ for (const [step, landmark] of Object.entries({
   });
 }
 
-test('the list of events has no serious axe findings', async ({ page, server }) => {
+test('the list of events has no serious accessibility findings', async ({ page, server }) => {
   const event = await createTestEvent(server);
   await (await event.addRider()).fallAt(1000);
   await openHq(page, server);

@@ -1,7 +1,8 @@
 import { ApiError } from '@lanterne/shared/api';
 import { screen } from '@testing-library/react-native';
-import { openEvents, press, repliesFor, type } from '../../../test/openSetup.js';
-import { sampleEvent } from '../../../test/setupSamples.js';
+import { openEvents, repliesFor } from '../../../test/openSetup.js';
+import { press, sampleEvent } from '../../../test/organizer.js';
+import { type } from '../../../test/touches.js';
 
 async function startNewEvent() {
   const event = sampleEvent();

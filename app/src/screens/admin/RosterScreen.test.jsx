@@ -1,7 +1,8 @@
 import { ApiError } from '@lanterne/shared/api';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { iso, SAMPLE_START } from '../../../../dev/standIns/records.js';
 import { openSection, press, sampleEntrant } from '../../../test/organizer.js';
+import { type } from '../../../test/touches.js';
 
 const now = iso(SAMPLE_START);
 const ana = sampleEntrant({
@@ -18,7 +19,6 @@ const file = { name: 'entries.csv', size: 10, read: async () => new ArrayBuffer(
 const openRoster = options =>
   openSection('Roster', { participants: [ana, yuna], fileToPick: file, ...options });
 const listed = () => screen.queryAllByText(/^\d+ · /).map(title => title.props.children);
-const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
 const refuse =
   (...refusal) =>
   () =>
@@ -34,7 +34,7 @@ describe('the list', () => {
   it('finds a name without its accent', async () => {
     await openRoster();
 
-    type('Bib or name', 'ruiz');
+    await type('Bib or name', 'ruiz');
 
     expect(listed()).toEqual(['7 · Ana Ruíz']);
   });
@@ -100,8 +100,8 @@ describe('adding someone', () => {
   async function startAdding() {
     const standIns = await openRoster();
     await press('Add participant');
-    type('Bib', '7');
-    type('Name', 'Eli Stone');
+    await type('Bib', '7');
+    await type('Name', 'Eli Stone');
     return standIns;
   }
 
@@ -141,7 +141,7 @@ describe("a participant's sheet", () => {
     const { backend } = await openAna('Edit details');
     backend.answer('updateParticipant', changes => ({ ...ana, ...changes, version: 2 }));
 
-    type('Group', 'Elite');
+    await type('Group', 'Elite');
     await press('Save');
 
     expect(backend.bodiesOf('updateParticipant')).toEqual([{ group: 'Elite' }]);

@@ -1,6 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
-import { openSetup, press, type } from '../../../../test/openSetup.js';
+import { openSetup } from '../../../../test/openSetup.js';
+import { press } from '../../../../test/organizer.js';
+import { type } from '../../../../test/touches.js';
 
 test("Android's back button goes from a step to the checklist", async () => {
   const listening = jest.spyOn(BackHandler, 'addEventListener');

@@ -1,5 +1,6 @@
 import { distanceM } from '@lanterne/shared/geo';
-import { pointAt, sampleCourse } from '../../../../test/setupSamples.js';
+import { pointAt } from '../../../../../dev/testEvent.js';
+import { sampleCourse } from '../../../../test/setupSamples.js';
 import { createRuler, formatSpot } from './courseRuler.js';
 
 const straight = createRuler(sampleCourse());

@@ -1,4 +1,4 @@
-import { sampleEvent } from '../../../../test/setupSamples.js';
+import { sampleEvent } from '../../../../test/organizer.js';
 import { changesOf, detailsSchema, detailsValues } from './eventForm.js';
 
 const check = typed => detailsSchema.safeParse({ ...detailsValues(sampleEvent()), ...typed });

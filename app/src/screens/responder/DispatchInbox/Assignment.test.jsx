@@ -9,6 +9,11 @@ import { press } from '../../../../test/touches.js';
 
 const ON_THE_WAY = { acceptedAt: iso(SAMPLE_START) };
 const ON_SCENE = { ...ON_THE_WAY, status: 'on_scene', arrivedAt: iso(SAMPLE_START) };
+const MINOR = {
+  ...sampleAlert(0).participant,
+  isMinor: true,
+  guardian: { name: 'Hana Lee', phone: '010-5550-7712' },
+};
 const COURSE = {
   lengthM: 2200,
   points: [
@@ -53,11 +58,13 @@ describe('the facts', () => {
     expect(phone.log.copied).toEqual(['37.52000, 127.64000']);
   });
 
-  test('a minor is marked, and the participant, guardian and HQ can be called', async () => {
-    const guardian = { name: 'Hana Lee', phone: '010-5550-7712' };
-    const participant = { ...sampleAlert(0).participant, isMinor: true, guardian };
-    const { phone } = await showAssignment({ participant });
+  test('a minor is marked, with their guardian', async () => {
+    await showAssignment({ participant: MINOR });
     expectTexts('Minor', 'Guardian Hana Lee');
+  });
+
+  test('the participant, their guardian and HQ can be called', async () => {
+    const { phone } = await showAssignment({ participant: MINOR });
     for (const name of ['Call participant', 'Call guardian', 'Call HQ']) await press(name);
     expect(phone.log.called).toEqual(['010-5550-0101', '010-5550-7712', '010-5550-0100']);
   });

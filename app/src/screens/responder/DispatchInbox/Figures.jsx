@@ -14,7 +14,7 @@ export function Figures({ assignment: { way, courseM, stillSince, openedAt } }) 
 
   return (
     <View style={styles.figures}>
-      <Figure label={t('inbox.figures.away', { context: away.unit })} value={away.value} />
+      <Figure label={t(`inbox.figures.away.${away.unit}`)} value={away.value} />
       <Figure
         label={t('inbox.figures.direction')}
         value={t(way?.point ? `inbox.compass.${way.point}.short` : 'common.none')}

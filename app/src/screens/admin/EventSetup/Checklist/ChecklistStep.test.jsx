@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { openSetup, press } from '../../../../../test/openSetup.js';
-import { sampleChecklist, sampleEvent, sampleLayout } from '../../../../../test/setupSamples.js';
+import { openSetup } from '../../../../../test/openSetup.js';
+import { press, sampleEvent } from '../../../../../test/organizer.js';
+import { sampleChecklist, sampleLayout } from '../../../../../test/setupSamples.js';
 
 const MISSING = { isDone: false, count: 0 };
 

@@ -1,12 +1,10 @@
 import { MAX_GPX_BYTES } from '@lanterne/shared/constants';
 import { screen } from '@testing-library/react-native';
-import { openSetup, press, type } from '../../../../../test/openSetup.js';
-import {
-  pointAt,
-  sampleCheckpoint,
-  sampleCourse,
-  sampleLayout,
-} from '../../../../../test/setupSamples.js';
+import { pointAt } from '../../../../../../dev/testEvent.js';
+import { openSetup } from '../../../../../test/openSetup.js';
+import { press } from '../../../../../test/organizer.js';
+import { sampleCheckpoint, sampleCourse, sampleLayout } from '../../../../../test/setupSamples.js';
+import { type } from '../../../../../test/touches.js';
 
 const station = sampleCheckpoint('aid', 'Water', pointAt(2000));
 const fileOf = size => ({

@@ -1,6 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
-import { ORGANIZER, openSetup, press, type } from '../../../../../test/openSetup.js';
-import { sampleEvent, saved } from '../../../../../test/setupSamples.js';
+import { openSetup } from '../../../../../test/openSetup.js';
+import { ORGANIZER, press, sampleEvent } from '../../../../../test/organizer.js';
+import { saved } from '../../../../../test/setupSamples.js';
+import { type } from '../../../../../test/touches.js';
 
 const openDetails = options => openSetup({ step: 'Details', ...options });
 

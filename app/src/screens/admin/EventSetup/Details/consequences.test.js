@@ -1,4 +1,4 @@
-import { sampleEvent } from '../../../../../test/setupSamples.js';
+import { sampleEvent } from '../../../../../test/organizer.js';
 import { consequencesOf } from './consequences.js';
 
 const TEN_IN_SEOUL = Date.parse('2031-05-04T10:00:00+09:00');

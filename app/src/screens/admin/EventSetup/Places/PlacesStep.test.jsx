@@ -1,12 +1,10 @@
 import { distanceM } from '@lanterne/shared/geo';
 import { screen } from '@testing-library/react-native';
-import { drag, openSetup, press, tapMap, type } from '../../../../../test/openSetup.js';
-import {
-  pointAt,
-  sampleCheckpoint,
-  sampleLayout,
-  saved,
-} from '../../../../../test/setupSamples.js';
+import { pointAt } from '../../../../../../dev/testEvent.js';
+import { openSetup } from '../../../../../test/openSetup.js';
+import { press } from '../../../../../test/organizer.js';
+import { sampleCheckpoint, sampleLayout, saved } from '../../../../../test/setupSamples.js';
+import { drag, tapMap, type } from '../../../../../test/touches.js';
 
 const CORNERS = [pointAt(7000, 100), pointAt(7300, 100), pointAt(7300, -100)];
 const polygon = CORNERS.map(({ lat, lon }) => [lat, lon]);

@@ -1,7 +1,9 @@
 import { ApiError } from '@lanterne/shared/api';
 import { screen } from '@testing-library/react-native';
-import { openSetup, press, type } from '../../../../../test/openSetup.js';
+import { openSetup } from '../../../../../test/openSetup.js';
+import { press } from '../../../../../test/organizer.js';
 import { sampleResponder } from '../../../../../test/setupSamples.js';
+import { type } from '../../../../../test/touches.js';
 
 const responder = sampleResponder();
 const openResponders = () =>

@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { openSetup, press, type } from '../../../../../test/openSetup.js';
+import { openSetup } from '../../../../../test/openSetup.js';
+import { press } from '../../../../../test/organizer.js';
+import { type } from '../../../../../test/touches.js';
 
 const MESSAGE = 'Your code is K7M4QX';
 const openSms = () => openSetup({ step: 'SMS', event: { smsTemplate: 'Your code is {code}' } });

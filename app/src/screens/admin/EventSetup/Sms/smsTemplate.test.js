@@ -1,4 +1,4 @@
-import { sampleEvent } from '../../../../../test/setupSamples.js';
+import { sampleEvent } from '../../../../../test/organizer.js';
 import { faultOf, fillTemplate, STANDARD_TEMPLATE, toSavedTemplate } from './smsTemplate.js';
 
 const event = sampleEvent();
