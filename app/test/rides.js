@@ -25,6 +25,8 @@ export const alerting = changes => ({
 });
 
 /** An answer for `backend.answer` that refuses. */
-export const refusal = (status, code, details) => () => {
-  throw new ApiError(status, code, 'Refused', details);
-};
+export const refusal =
+  (status, code, { message = 'Refused', ...details } = {}) =>
+  () => {
+    throw new ApiError(status, code, message, details);
+  };

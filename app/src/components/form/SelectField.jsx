@@ -46,9 +46,9 @@ function Select({ label, options, value, onChange, variant, style }) {
 }
 
 /** A form's choice between many `options`, each `{ value, label }`. */
-export function SelectField({ label, hint, error, style, ...choice }) {
+export function SelectField({ label, hint, error, ...choice }) {
   return (
-    <FieldFrame label={label} hint={hint} error={error} style={style}>
+    <FieldFrame label={label} hint={hint} error={error}>
       <Select label={label} style={useFieldBox({ error })} {...choice} />
     </FieldFrame>
   );

@@ -35,7 +35,7 @@ import { useTouches } from './useTouches.js';
  * - `hasZoomButtons={false}` leaves only the fit button, for a small map that is pinched.
  *
  * What it reports. A thing can be tapped or dragged only while its callback is given.
- * - `onDotPress(id)`, `onAlertPress(id)`, `onResponderPress(id)`, `onZonePress(id)`.
+ * - `onDotPress(id)`, `onAlertPress(id)`, `onZonePress(id)`.
  * - `onPlacePress({ kind, id })`, where `kind` is `checkpoint` or `post`.
  * - `onPiecePress(index)`, which also draws the pieces of the file that are not chosen.
  * - `onPress(position)`, for any other tap. `centreLabel` adds cross-hairs, and a button of that

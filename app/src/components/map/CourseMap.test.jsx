@@ -1,7 +1,7 @@
 import { distanceM } from '@lanterne/shared/geo';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { ListMap } from '../../../../dev/standIns/ListMap.jsx';
-import { at, courseOf, dotAt, layoutOf, pair, PHONE } from './test/sampleMap.js';
+import { at, straightCourse, dotAt, layoutOf, pair, PHONE } from './test/sampleMap.js';
 import { showMap } from './test/showMap.jsx';
 
 const show = props => showMap(ListMap, { layout: layoutOf(), ...props });
@@ -125,7 +125,6 @@ describe('taps', () => {
 
   test.each([
     ['onAlertPress', 'Help request, bib 87', 'alert'],
-    ['onResponderPress', 'Joon, Medic · busy', 'medic'],
     ['onPlacePress', 'Mill Bridge', { kind: 'checkpoint', id: 'aid' }],
     ['onZonePress', 'Quarry', 'zone'],
   ])('%s hears of a press on %s', (callback, label, expected) => {
@@ -159,7 +158,7 @@ describe('taps', () => {
   test('another piece of the file can be picked between its points', () => {
     const onPiecePress = jest.fn();
     const pieces = [{ index: 0, isChosen: false, points: [at(0, 3000), at(9000, 3000)].map(pair) }];
-    show({ layout: layoutOf({ course: { ...courseOf(10_000), pieces } }), onPiecePress });
+    show({ layout: layoutOf({ course: { ...straightCourse(10_000), pieces } }), onPiecePress });
 
     tap(at(4500, 3200));
 

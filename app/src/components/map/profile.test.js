@@ -1,8 +1,8 @@
 import { fieldPaths, profileOf } from './profile.js';
-import { courseOf } from './test/sampleMap.js';
+import { straightCourse } from './test/sampleMap.js';
 
 const PLOT = { left: 0, right: 300, top: 0, bottom: 60 };
-const profileWith = heightAt => profileOf(courseOf(10_000, { heightAt }), PLOT);
+const profileWith = heightAt => profileOf(straightCourse(10_000, { heightAt }), PLOT);
 const hill = step => 900 - 10 * Math.abs(50 - step);
 
 test('the summit is at the top of the plot, at its distance', () => {

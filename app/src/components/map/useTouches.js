@@ -22,7 +22,6 @@ export function useTouches(props, layers, { view, zoomBy, handOver }) {
   const pressListeners = {
     dot: byId(props.onDotPress),
     alert: byId(props.onAlertPress),
-    responder: byId(props.onResponderPress),
     zone: byId(props.onZonePress),
     piece: byId(props.onPiecePress),
     checkpoint: onPlacePress && (place => onPlacePress(place)),

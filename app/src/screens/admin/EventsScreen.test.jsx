@@ -1,7 +1,7 @@
-import { ApiError } from '@lanterne/shared/api';
 import { screen } from '@testing-library/react-native';
 import { openEvents, repliesFor } from '../../../test/openSetup.js';
 import { press, sampleEvent } from '../../../test/organizer.js';
+import { refusal } from '../../../test/rides.js';
 import { type } from '../../../test/touches.js';
 
 async function startNewEvent() {
@@ -67,9 +67,10 @@ test('a new event is sent with wall-clock times, on the day chosen for its start
 test('a refused event shows why, and keeps what was typed', async () => {
   const { backend } = await startNewEvent();
   const reason = 'The end must be after the start';
-  backend.answer('createEvent', () => {
-    throw new ApiError(400, 'INVALID', reason, { fields: { endAt: reason } });
-  });
+  backend.answer(
+    'createEvent',
+    refusal(400, 'INVALID', { message: reason, fields: { endAt: reason } }),
+  );
 
   await press('Create event');
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { ApiError } from '@lanterne/shared/api';
 import { screen } from '@testing-library/react-native';
 import { openSection, press } from '../../../test/organizer.js';
+import { refusal } from '../../../test/rides.js';
 
 const rescue = {
   id: randomUUID(),
@@ -57,7 +57,7 @@ it("prints the server's page under the event's name", async () => {
 
 it('offers another try when the CSV file does not come', async () => {
   const { backend, phone } = await openReport([rescue]);
-  backend.answer('getReportCsv', () => Promise.reject(new ApiError(429, 'BUSY', 'Too busy.')));
+  backend.answer('getReportCsv', refusal(429, 'BUSY', { message: 'Too busy.' }));
   await press('Download CSV');
   await screen.findByText('Too busy.');
   backend.answer('getReportCsv', () => 'Opened');

@@ -1,7 +1,7 @@
-import { ApiError } from '@lanterne/shared/api';
 import { screen } from '@testing-library/react-native';
 import { iso, SAMPLE_START } from '../../../../dev/standIns/records.js';
 import { openSection, press, sampleEntrant } from '../../../test/organizer.js';
+import { refusal } from '../../../test/rides.js';
 import { type } from '../../../test/touches.js';
 
 const now = iso(SAMPLE_START);
@@ -19,10 +19,6 @@ const file = { name: 'entries.csv', size: 10, read: async () => new ArrayBuffer(
 const openRoster = options =>
   openSection('Roster', { participants: [ana, yuna], fileToPick: file, ...options });
 const listed = () => screen.queryAllByText(/^\d+ · /).map(title => title.props.children);
-const refuse =
-  (...refusal) =>
-  () =>
-    Promise.reject(new ApiError(...refusal));
 
 describe('the list', () => {
   it('welcomes an organizer who has no roster yet', async () => {
@@ -77,7 +73,10 @@ describe('an import', () => {
 
   it('says why a file was refused', async () => {
     const { backend } = await openRoster();
-    backend.answer('importRoster', refuse(409, 'ROSTER_FULL', 'This would make 2,001.'));
+    backend.answer(
+      'importRoster',
+      refusal(409, 'ROSTER_FULL', { message: 'This would make 2,001.' }),
+    );
 
     await press('Import CSV');
 
@@ -86,7 +85,7 @@ describe('an import', () => {
 
   it('goes no further when the question of age is cancelled', async () => {
     const { backend } = await openRoster();
-    backend.answer('importRoster', refuse(422, 'MINORS_UNKNOWN', 'Who is a minor?'));
+    backend.answer('importRoster', refusal(422, 'MINORS_UNKNOWN', { message: 'Who is a minor?' }));
 
     await press('Import CSV');
     await press('Cancel');
@@ -118,7 +117,7 @@ describe('adding someone', () => {
     const { backend } = await startAdding();
     backend.answer(
       'addParticipant',
-      refuse(409, 'BIB_TAKEN', 'Taken', { fields: { bib: 'Taken' } }),
+      refusal(409, 'BIB_TAKEN', { message: 'Taken', fields: { bib: 'Taken' } }),
     );
 
     await press('Adult', 'radio');

@@ -1,6 +1,6 @@
 import { distanceM, toPoint } from '@lanterne/shared/geo';
 import { cameraAround } from '../camera.js';
-import { at, courseOf, viewAt } from '../test/sampleMap.js';
+import { at, straightCourse, viewAt } from '../test/sampleMap.js';
 import { courseMarks } from './courseMarks.js';
 
 const HQ = { width: 1200, height: 700 };
@@ -13,14 +13,14 @@ test.each([
   [42_195, '10 km', 4],
   [4_300_000, '1,000 km', 4],
 ])('a course of %d m is marked every %s', (lengthM, first, count) => {
-  const marks = marksOf('kilometre', courseOf(lengthM));
+  const marks = marksOf('kilometre', straightCourse(lengthM));
 
   expect(marks[0].look.label).toBe(first);
   expect(marks).toHaveLength(count);
 });
 
 test('close up, a long course has only the marks near the view', () => {
-  const marks = marksOf('kilometre', courseOf(4_300_000), viewAt(at(50_000), 15));
+  const marks = marksOf('kilometre', straightCourse(4_300_000), viewAt(at(50_000), 15));
 
   expect(marks.map(({ look }) => look.label)).toEqual(['50 km']);
 });
@@ -28,13 +28,13 @@ test('close up, a long course has only the marks near the view', () => {
 test('marks stand at their distance, also past the antimeridian', () => {
   const origin = { lat: -17, lon: 179.98 };
 
-  const marks = marksOf('kilometre', courseOf(4200, { origin }));
+  const marks = marksOf('kilometre', straightCourse(4200, { origin }));
 
   expect(marks.map(mark => Math.round(distanceM(origin, mark)))).toEqual([1000, 2000, 3000, 4000]);
 });
 
 test('arrows point the way that the course runs', () => {
-  const headings = marksOf('arrow', courseOf(4200)).map(({ look }) => look.headingDeg);
+  const headings = marksOf('arrow', straightCourse(4200)).map(({ look }) => look.headingDeg);
 
   expect(headings).toEqual([90, 90, 90, 90]);
 });

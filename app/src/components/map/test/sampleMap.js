@@ -13,7 +13,7 @@ export const pair = ({ lat, lon }) => [lat, lon];
 export const viewAt = (position, zoom) => ({ ...position, zoom, ...PHONE });
 
 /** A straight course that runs east. */
-export function courseOf(lengthM, { origin, heightAt = () => null } = {}) {
+export function straightCourse(lengthM, { origin, heightAt = () => null } = {}) {
   const line = Array.from({ length: 101 }, (_, step) =>
     pair(at((lengthM * step) / 100, 0, origin)),
   );
@@ -23,7 +23,7 @@ export function courseOf(lengthM, { origin, heightAt = () => null } = {}) {
 }
 
 export const layoutOf = parts => ({
-  course: courseOf(10_000),
+  course: straightCourse(10_000),
   checkpoints: [{ id: 'aid', kind: 'aid', name: 'Mill Bridge', ...at(3000) }],
   staffPosts: [],
   dangerZones: [

@@ -5,7 +5,7 @@ import { PixelRatio, Platform } from 'react-native';
 import MapView, { Marker, Polygon, Polyline } from 'react-native-maps';
 import {
   at,
-  courseOf,
+  straightCourse,
   dotAt,
   fieldOf,
   layoutOf,
@@ -166,7 +166,7 @@ test('a place whose move was not saved is drawn afresh where it was', async () =
 });
 
 test('a course across the antimeridian is two lines that meet there', () => {
-  const course = courseOf(10_000, { origin: { lat: -17, lon: 179.95 } });
+  const course = straightCourse(10_000, { origin: { lat: -17, lon: 179.95 } });
   show({ layout: layoutOf({ course, checkpoints: [], dangerZones: [] }) });
 
   const [west, east] = screen.UNSAFE_getAllByType(Polyline).map(({ props }) => props.coordinates);

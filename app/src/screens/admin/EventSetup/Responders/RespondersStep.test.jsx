@@ -1,7 +1,7 @@
-import { ApiError } from '@lanterne/shared/api';
 import { screen } from '@testing-library/react-native';
 import { openSetup } from '../../../../../test/openSetup.js';
 import { press } from '../../../../../test/organizer.js';
+import { refusal } from '../../../../../test/rides.js';
 import { sampleResponder } from '../../../../../test/setupSamples.js';
 import { type } from '../../../../../test/touches.js';
 
@@ -51,9 +51,10 @@ test('a replaced staff code shows at once', async () => {
 
 test('a refused removal says why', async () => {
   const { backend } = await openResponders();
-  backend.answer('removeResponder', () => {
-    throw new ApiError(409, 'ALERT_UNCLOSED', 'Moto 1 is assigned to an alert.');
-  });
+  backend.answer(
+    'removeResponder',
+    refusal(409, 'ALERT_UNCLOSED', { message: 'Moto 1 is assigned to an alert.' }),
+  );
 
   await press(/^Moto 1/);
   await press('Remove responder');
