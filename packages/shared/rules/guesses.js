@@ -17,9 +17,19 @@ const DOUBT_PER_DETOUR_M = 3;
 // In a gap they may have gone somewhat faster than their pace so far.
 const PACE_MARGIN = 1.5;
 const SHORT_CUT_M = 600;
+const STRETCH_M = 1000;
 
 /** Laps on one road are never drawn quite alike, so being nearer to one of them says nothing. */
 const offTheRoadM = pass => Math.max(pass.offM - LINE_ERROR_M, 0);
+
+/** Where a stretch of the course bends back on itself, they are on the side that the fix is on. */
+function passesAt(course, fix) {
+  const passes = course.passesNear(fix, OFF_COURSE_M);
+  const onRoad = passes.filter(pass => offTheRoadM(pass) === 0);
+  const isOwnStretch = pass =>
+    onRoad.every(other => Math.abs(other.alongM - pass.alongM) > STRETCH_M);
+  return passes.filter(pass => onRoad.includes(pass) || isOwnStretch(pass));
+}
 
 function firstGuesses(plan, passes, fix) {
   const { line, isLoop } = plan.course;
@@ -56,10 +66,11 @@ function movesFrom(course, fromM, passes, { hopM, mostM }) {
       moves.push({ toM, doubt, isShortCut: movedM - mostM > SHORT_CUT_M });
     }
   }
-  const ridden = moves.filter(move => !move.isShortCut);
   const detour = { toM: fromM, doubt: hopM * DOUBT_PER_DETOUR_M };
+  const isLikely = move => move.doubt <= detour.doubt;
+  if (moves.some(isLikely)) return moves.filter(move => isLikely(move) || !move.isShortCut);
   // On another part of the course, only later fixes can tell a short cut from a stray fix.
-  return ridden.some(move => move.doubt <= detour.doubt) ? ridden : [...moves, detour];
+  return [...moves, detour];
 }
 
 function nextGuesses(plan, { guesses, placedFix }, passes, fix) {
@@ -87,7 +98,7 @@ function keepLikeliest(guesses) {
 
 /** The guesses after the move from `progress.placedFix` to `fix`, or null if that is off course. */
 export function reviseGuesses(plan, progress, fix) {
-  const passes = plan.course.passesNear(fix, OFF_COURSE_M);
+  const passes = passesAt(plan.course, fix);
   if (passes.length === 0) return null;
   return keepLikeliest(
     progress.placedFix ? nextGuesses(plan, progress, passes, fix) : firstGuesses(plan, passes, fix),

@@ -50,6 +50,11 @@ describe('distance', () => {
     );
   });
 
+  test('survives a gap from the start line to halfway round a loop', () => {
+    const course = LOOP.map(corner => corner.map(metres => metres * 5));
+    expectCovered(startTimeline({ course }).fix().wait(1000).reappearAt(5000, 5000), 10_000);
+  });
+
   test('ignores an impossible jump', () => {
     expectCovered(startTimeline().rideTo(2000).wait(10).fix(at(9900)), 2000);
   });
@@ -85,6 +90,18 @@ describe('the finish', () => {
 
   test('counts when the circle lies between two fixes', () => {
     expect(startTimeline().rideTo(9800).wait(45).reappearAt(10_250, 0).state).toBe('finished');
+  });
+
+  test('counts after a gap, though the approach passes close by it', () => {
+    const course = [
+      [0, 0],
+      [9200, 0],
+      [9200, 80],
+      [9000, 80],
+    ];
+    expect(startTimeline({ course }).rideTo(8000).wait(150).reappearAt(9000, 80).state).toBe(
+      'finished',
+    );
   });
 
   test('keeps no fix from after it', () => {

@@ -9,6 +9,8 @@ const SHARE_AT_SPOT = 0.75;
 const STEADY_FROM = 0.6;
 const CREEPING_FROM = 0.9;
 const MOVED_ON_M = 50;
+// Every run at the default threshold, and a sample of the hundreds that a long one gives.
+const MOST_RUNS_TRIED = 45;
 export const FIXES_TO_BE_SURE = 3;
 
 /** The newest fixes are all over 50 m from the spot, and clearly beyond their own accuracy. */
@@ -60,7 +62,8 @@ function isCreeping(fixes) {
  * must show it for at least `shortestMs`.
  */
 export function findStop(fixes, shortestMs) {
-  for (let from = 0; from < fixes.length - 1; from += 1) {
+  const stride = Math.ceil(fixes.length / MOST_RUNS_TRIED);
+  for (let from = 0; from < fixes.length - 1; from += stride) {
     const run = fixes.slice(from);
     if (run.at(-1).t - run[0].t < shortestMs) return null;
     const spot = middleOf(run);
