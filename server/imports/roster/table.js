@@ -20,6 +20,7 @@ const MOST_COLUMNS = 500;
 const STARTS_LIKE_A_BIB = /^\D?\d/;
 const UNHEADED_COLUMNS = { bib: 0, name: 1, group: 2, phone: 3 };
 const UNHEADED_WIDTH = 5;
+const NEEDED_FIELDS = ['bib', 'name', 'firstName', 'lastName', 'minor', 'age', 'birthDate'];
 
 const missingColumn = name =>
   new FileRefusal(
@@ -121,13 +122,15 @@ export function readTable(fileText) {
   const firstShortRow = rows.find(
     ({ cells }) => cells.length < (headings.length || rows[0].cells.length),
   );
+  const lastNeeded = Math.max(...NEEDED_FIELDS.map(field => columns[field] ?? 0));
 
   function faultOf(row) {
     if (row.cells.length > usualWidth || row.cells.slice(width).some(Boolean)) {
       return 'More cells than there are columns. Put quotation marks around a value that holds the separator';
     }
     // Its missing minor cell would otherwise read as blank, which means adult.
-    const isCutOff = row === rows.at(-1) && row === firstShortRow && !text.endsWith('\n');
+    const endsEarly = row === rows.at(-1) && row === firstShortRow && !text.endsWith('\n');
+    const isCutOff = endsEarly && !row.cells[lastNeeded];
     return isCutOff ? 'The file ends in the middle of this row, so it may be cut off' : null;
   }
 

@@ -58,6 +58,11 @@ test('a row cut off before its minor cell is not taken for an adult', () => {
   });
 });
 
+test('a last row that leaves off only optional cells is read', () => {
+  const { people } = readFile('Bib,Name,Minor,Group,Phone\n13,Sami Aziz,yes');
+  expect(people).toMatchObject([{ bib: '13', isMinor: true }]);
+});
+
 test('with no header, a comma in a name is not taken for the separator', () => {
   const { people } = readFile('12;Aziz, Noor\n', { allAdults: true });
   expect(people).toMatchObject([{ bib: '12', name: 'Aziz, Noor' }]);
