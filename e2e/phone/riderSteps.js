@@ -18,17 +18,17 @@ export async function signIn(event, { bib, name }) {
 }
 
 /**
- * Moves a phone along the test course, 10 s of the server's clock at a time. Each step waits until
- * the app has uploaded, or has found that it cannot. `runtime` is what `renderApp` gave.
+ * Moves a phone along the test course, 10 s of the server's clock at a time. While it is connected,
+ * each step waits until the app has uploaded. `runtime` is what `renderApp` gave.
  */
 export function carry(server, phone, runtime) {
   let { ride } = runtime;
   let alongM = 0;
+  let isConnected = true;
 
   function expectUploaded() {
     const { phase, signal } = ride.get();
-    const isUploading = phase === 'open' && ['working', 'steady'].includes(signal.connection);
-    expect(isUploading ? signal.waitingFixes : 0).toBe(0);
+    expect(phase === 'open' && isConnected ? signal.waitingFixes : 0).toBe(0);
   }
 
   async function travel(ms, speedMps) {
@@ -46,7 +46,10 @@ export function carry(server, phone, runtime) {
   return {
     stand: ms => travel(ms, 0),
     rideTo: metres => travel(((metres - alongM) / RIDING_MPS) * SECOND_MS, RIDING_MPS),
-    setNetwork: condition => act(() => phone.network.set(condition)),
+    setNetwork(condition) {
+      isConnected = ['online', 'no_socket'].includes(condition);
+      return act(() => phone.network.set(condition));
+    },
     async restart(devices) {
       ({ ride } = await renderApp(phone, devices));
     },
