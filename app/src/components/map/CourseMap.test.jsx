@@ -129,12 +129,17 @@ describe('taps', () => {
     ['onZonePress', 'Quarry', 'zone'],
   ])('%s hears of a press on %s', (callback, label, expected) => {
     const listener = jest.fn();
-    const responders = [{ id: 'medic', name: 'Joon', role: 'medic', isBusy: true, ...at(500) }];
-    show({ alerts: [help], responders, [callback]: listener });
+    show({ alerts: [help], [callback]: listener });
 
     press(label);
 
     expect(listener.mock.calls).toEqual([[expected]]);
+  });
+
+  test('a responder is named with their role, and as busy', () => {
+    show({ responders: [{ id: 'medic', name: 'Joon', role: 'medic', isBusy: true, ...at(500) }] });
+
+    expect(screen.getByLabelText('Joon, Medic · busy')).toBeOnTheScreen();
   });
 
   test('a tap anywhere inside a zone picks it', () => {
