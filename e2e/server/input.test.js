@@ -64,6 +64,18 @@ test('a full buffer is taken in one batch, and one fix more is refused with the 
   await expect(rider.upload([...fixes, rider.fix()])).rejects.toThrow('at most 2000 fixes');
 });
 
+test('a call for help gets through with null for all that the phone does not know', async () => {
+  const { rider } = await riderScene(server);
+  const unknown = { lat: null, lon: null, t: null, requestId: null };
+  expect(await rider.call('requestHelp', unknown)).toMatchObject({ kind: 'help' });
+});
+
+test('a phone that counts its fixes from 0 shows its battery at once', async () => {
+  const { event, rider } = await riderScene(server);
+  await rider.upload([rider.fix({ seq: 0, battery: 0.4 })]);
+  expect(await event.find(rider)).toMatchObject({ battery: 0.4 });
+});
+
 const mostly = usual =>
   fc.oneof({ arbitrary: usual, weight: 20 }, fc.jsonValue({ maxDepth: 1 }), fc.double());
 const between = (min, max) => fc.double({ min, max, noNaN: true });

@@ -1,6 +1,7 @@
 import { routes } from '@lanterne/shared/api';
 import { MAX_JSON_BYTES } from '@lanterne/shared/constants';
 import compression from 'compression';
+import { isPlainObject, omitBy } from 'es-toolkit';
 import express from 'express';
 import { forCrowd } from '../context.js';
 import { invalid, tooLarge } from '../lib/refusals.js';
@@ -26,12 +27,19 @@ function check(schema, value) {
   throw invalid(Object.fromEntries(problems), problems[0].join(': '));
 }
 
+/** A null stands for a field left out, unless the field gives null a meaning of its own. */
+function withoutSpareNulls({ shape }, body) {
+  if (!isPlainObject(body)) return body;
+  const isSpare = key => Object.hasOwn(shape, key) && !shape[key].safeParse(null).success;
+  return omitBy(body, (value, key) => value === null && isSpare(key));
+}
+
 function bodyReaders(route) {
   if (route.file) return readBody(express.raw, route.file);
   if (!route.body) return [];
   const parser = route.form ? express.urlencoded : express.json;
   const checkBody = (req, _res, next) => {
-    req.body = check(route.body, req.body ?? {});
+    req.body = check(route.body, withoutSpareNulls(route.body, req.body ?? {}));
     next();
   };
   return [...readBody(parser, MAX_JSON_BYTES), checkBody];

@@ -43,7 +43,7 @@ function weigh(ctx, before, { fixes: sent, hasMore }) {
     hasMore,
   });
   const dropped = watch.result ? 0 : sent.length - keptFixes.length;
-  const newest = keptFixes.findLast(fix => fix.seq >= before.nextSeq);
+  const newest = keptFixes.findLast(fix => fix.seq >= before.nextSeq - 1);
   const after = {
     ...before,
     state,

@@ -41,6 +41,7 @@ const HQ_FIELDS = [
   'phone',
   'guardian',
   'declinedAt',
+  'deviceId',
   'signedInAt',
   'phoneChangedAt',
   'isBibLocked',

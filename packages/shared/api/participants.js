@@ -55,6 +55,7 @@ export const participant = participantLive.extend({
   guardianAskedAt: time.nullable(),
   consentAt: time.nullable(),
   declinedAt: time.nullable(),
+  deviceId: z.string().nullish(),
   signedInAt: time.nullable(),
   /** When another phone took the bib over. */
   phoneChangedAt: time.nullable(),
