@@ -2,14 +2,8 @@ import { ACCEPT_WITHIN_MS } from '@lanterne/shared/constants';
 import { expect } from '@playwright/test';
 import { pointAt } from '../../dev/testEvent.js';
 import { seriousAxeFindings, test } from './fixtures.js';
-import {
-  alertRow,
-  anasCard,
-  button,
-  controlFeed,
-  createFall,
-  openMonitor,
-} from './monitorSteps.js';
+import { alertRow, anasCard, controlFeed, createFall, openMonitor } from './monitorSteps.js';
+import { button } from './steps.js';
 
 async function openAlert(page, server) {
   const { event, alert } = await createFall(server);

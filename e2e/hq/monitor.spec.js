@@ -2,14 +2,8 @@ import { MINUTE_MS, SIGNAL_LOSS_MS } from '@lanterne/shared/constants';
 import { expect } from '@playwright/test';
 import { createTestEvent, pointAt } from '../../dev/testEvent.js';
 import { openHq, seriousAxeFindings, test } from './fixtures.js';
-import {
-  alertRow,
-  anasCard,
-  button,
-  controlFeed,
-  createFall,
-  openMonitor,
-} from './monitorSteps.js';
+import { alertRow, anasCard, controlFeed, createFall, openMonitor } from './monitorSteps.js';
+import { button } from './steps.js';
 
 async function watchAnaRide(page, server) {
   const event = await createTestEvent(server);

@@ -2,7 +2,6 @@ import { expect } from '@playwright/test';
 import { createTestEvent } from '../../dev/testEvent.js';
 import { openHq } from './fixtures.js';
 
-export const button = (scope, name) => scope.getByRole('button', { name, exact: true });
 export const alertRow = (page, name) =>
   page.getByRole('region', { name: 'Alerts' }).getByRole('button', { name });
 export const anasCard = page => page.getByRole('region', { name: '101 · Ana Ruiz' });

@@ -10,9 +10,10 @@ import { Text } from '../../../components/Text.jsx';
 import { useTone } from '../../../components/Tone.jsx';
 import { formatAgo, formatPerson, joinFacts } from '../../../i18n/format.js';
 import { t } from '../../../i18n/index.js';
+import { describeKilometre } from '../../../i18n/phrases.js';
 import { corners, sizes, space } from '../../../theme/index.js';
 import { useScene } from './SceneProvider.jsx';
-import { describeConcerns, describeKilometre } from './words.js';
+import { describeConcerns } from './words.js';
 
 const CONCERN_ICONS = {
   silent: standingLooks.signal_lost.icon,
@@ -56,7 +57,7 @@ export function PersonLine({ person, showsStanding, onPress }) {
         </View>
       </Tappable>
       {standing === 'untracked' && (
-        <CallButton isIconOnly phone={phone} label={t('monitor.people.call', { name })} />
+        <CallButton isIconOnly phone={phone} label={t('common.call.named', { name })} />
       )}
     </View>
   );

@@ -1,6 +1,6 @@
 import { Tone } from '../../../components/Tone.jsx';
-import { AlertDetail } from '../AlertDetail/AlertDetail.jsx';
-import { CrowdDetail } from '../AlertDetail/CrowdDetail.jsx';
+import { AlertDetail } from './AlertDetail/AlertDetail.jsx';
+import { CrowdDetail } from './AlertDetail/CrowdDetail.jsx';
 import { ParticipantDetail } from './detail/ParticipantDetail.jsx';
 import { PeopleList } from './detail/PeopleList.jsx';
 import { useScene } from './SceneProvider.jsx';

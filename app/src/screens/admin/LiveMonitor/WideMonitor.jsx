@@ -1,12 +1,12 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors, corners, sizes, space } from '../../../theme/index.js';
-import { AlertList } from './AlertList.jsx';
-import { AlertsHeading } from './AlertsHeading.jsx';
-import { Counts } from './Counts.jsx';
-import { EventTitle } from './EventTitle.jsx';
-import { FieldMap } from './FieldMap.jsx';
+import { AlertList } from './alerts/AlertList.jsx';
+import { AlertsHeading } from './alerts/AlertsHeading.jsx';
 import { FloatingCard } from './FloatingCard.jsx';
-import { PhaseBanner } from './PhaseBanner.jsx';
+import { Counts } from './header/Counts.jsx';
+import { EventTitle } from './header/EventTitle.jsx';
+import { PhaseBanner } from './header/PhaseBanner.jsx';
+import { FieldMap } from './map/FieldMap.jsx';
 import { useScene } from './SceneProvider.jsx';
 import { Selected } from './Selected.jsx';
 

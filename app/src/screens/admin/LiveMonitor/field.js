@@ -1,19 +1,9 @@
 // Sorts the field for the monitor. Records are as the API sends them.
-import {
-  LOW_BATTERY_FIX_EVERY_MS,
-  LOW_BATTERY_LEVEL,
-  MINUTE_MS,
-  OFF_COURSE_M,
-} from '@lanterne/shared/constants';
+import { LOW_BATTERY_LEVEL, MINUTE_MS, OFF_COURSE_M } from '@lanterne/shared/constants';
 import { isUnclosed, standingOf } from '@lanterne/shared/rules';
+import { isOnlineWithoutGps } from '../../../data/freshness.js';
 
-const OLD_AFTER_MS = 3 * LOW_BATTERY_FIX_EVERY_MS;
 const LONG_AID_STAY_MS = 20 * MINUTE_MS;
-
-export const isOld = (moment, now) => moment === null || now - Date.parse(moment) > OLD_AFTER_MS;
-
-const isOnlineWithoutGps = ({ lastContactAt, lastFixAt }, now) =>
-  !isOld(lastContactAt, now) && isOld(lastFixAt, Date.parse(lastContactAt));
 
 /**
  * Reasons to keep an eye on someone, most worrying first. Before the start people are still on

@@ -8,7 +8,7 @@ import {
 import { sampleEntrant } from '../../../../test/organizer.js';
 import { alertRowsOf } from '../EventWatch/alertRows.js';
 import { CONCERNS_LIST, countsOf, peopleIn, peopleOf } from './field.js';
-import { dotsOf, pinsOf } from './mapContent.js';
+import { dotsOf, pinsOf } from './map/mapContent.js';
 import { describeConcerns } from './words.js';
 
 const now = SAMPLE_START + HOUR_MS;

@@ -2,6 +2,7 @@ import { rollCallCategoryOf } from '@lanterne/shared/rules';
 import { useIsWide } from '../../../components/useIsWide.js';
 import { joinFacts } from '../../../i18n/format.js';
 import { t } from '../../../i18n/index.js';
+import { describeLastFix } from '../../../i18n/phrases.js';
 import { AccountableSheet } from './accounting/AccountableSheet.jsx';
 import { AccountForSheet } from './accounting/AccountForSheet.jsx';
 import { accountColumn, Tick, TickAll, tickColumn, TickedTools } from './accounting/ticking.jsx';
@@ -14,7 +15,7 @@ import { ROLL_CALL } from './categories.js';
 import { ExtendButton } from './ExtendButton.jsx';
 import { Verdict } from './Verdict.jsx';
 import { rollCallVerdict } from './verdicts.js';
-import { describeLastFix, rollCallDetailOf, whereaboutsOf } from './words.js';
+import { rollCallDetailOf, whereaboutsOf } from './words.js';
 
 export function RollCall({ records, now, children }) {
   const { event, layout } = records;

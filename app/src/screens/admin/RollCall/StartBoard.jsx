@@ -1,6 +1,7 @@
 import { startBoardCategoryOf } from '@lanterne/shared/rules';
 import { joinFacts } from '../../../i18n/format.js';
 import { t } from '../../../i18n/index.js';
+import { describeBattery, describeLastFix } from '../../../i18n/phrases.js';
 import { Board } from './board/Board.jsx';
 import { BoardRow } from './board/BoardRow.jsx';
 import { lastFixColumn } from './board/columns.jsx';
@@ -10,7 +11,7 @@ import { GroupCover } from './GroupCover.jsx';
 import { Verdict } from './Verdict.jsx';
 import { startBoardVerdict } from './verdicts.js';
 import { WhereaboutsSheet } from './WhereaboutsSheet.jsx';
-import { describeBattery, describeLastFix, startBoardDetailOf } from './words.js';
+import { startBoardDetailOf } from './words.js';
 
 export function StartBoard({ records, now, children }) {
   const board = useBoard({

@@ -3,8 +3,9 @@ import { CopyButton } from '../../../components/CopyButton.jsx';
 import { Row } from '../../../components/Row.jsx';
 import { formatCoordinates, joinFacts } from '../../../i18n/format.js';
 import { t } from '../../../i18n/index.js';
+import { describeBattery, describeLastFix } from '../../../i18n/phrases.js';
 import { PersonSheet } from '../shared/PersonSheet.jsx';
-import { describeBattery, guardianOf, describeLastFix, whereaboutsOf } from './words.js';
+import { guardianOf, whereaboutsOf } from './words.js';
 
 /** All that helps to find someone: whom to call, and where they last were. */
 export function WhereaboutsSheet({ participant, layout, now, children, ...sheet }) {
@@ -22,7 +23,7 @@ export function WhereaboutsSheet({ participant, layout, now, children, ...sheet 
           <CallButton
             isIconOnly
             phone={guardian.phone}
-            label={t('rollCall.call', { name: guardian.name })}
+            label={t('common.call.named', { name: guardian.name })}
           />
         </Row>
       )}
@@ -31,7 +32,7 @@ export function WhereaboutsSheet({ participant, layout, now, children, ...sheet 
           title={joinFacts(where.onCourse, where.nearby) || t('rollCall.columns.position')}
           detail={`${coordinates}\n${joinFacts(describeLastFix(participant, now), describeBattery(participant))}`}
         >
-          <CopyButton isIconOnly text={coordinates} label={t('rollCall.copyCoordinates')} />
+          <CopyButton isIconOnly text={coordinates} label={t('alert.place.copy')} />
         </Row>
       ) : (
         <Row

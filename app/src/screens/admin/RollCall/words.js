@@ -1,29 +1,19 @@
 // What the start board and the roll call say of one person.
-import { MINUTE_MS, OFF_COURSE_M } from '@lanterne/shared/constants';
+import { OFF_COURSE_M } from '@lanterne/shared/constants';
 import { nearestPlace } from '@lanterne/shared/rules';
-import {
-  formatAgo,
-  formatBattery,
-  formatDistance,
-  formatKm,
-  joinFacts,
-} from '../../../i18n/format.js';
+import { isOnlineWithoutGps } from '../../../data/freshness.js';
+import { formatDistance, joinFacts } from '../../../i18n/format.js';
 import { t } from '../../../i18n/index.js';
+import { describeKilometre } from '../../../i18n/phrases.js';
 import { lacksGuardianConsent, signInStepOf } from '../shared/personStatus.js';
 import { TROUBLES } from './categories.js';
-
-export const describeBattery = ({ battery }) =>
-  battery !== null && t('rollCall.battery', { level: formatBattery(battery) });
-
-export const describeLastFix = ({ lastFixAt }, now) =>
-  lastFixAt && t('rollCall.lastFix', { ago: formatAgo(lastFixAt, now) });
 
 /** A minor's guardian who can be called, or null. */
 export const guardianOf = ({ isMinor, guardian }) => (isMinor && guardian?.phone ? guardian : null);
 
-function describeSilence({ lastFixAt, lastContactAt }, now) {
-  if (now - Date.parse(lastContactAt) < MINUTE_MS) return t('rollCall.reasons.noGps');
-  return !lastFixAt && t('rollCall.reasons.neverReported');
+function describeSilence(person, now) {
+  if (isOnlineWithoutGps(person, now)) return t('common.facts.noGps');
+  return !person.lastFixAt && t('rollCall.reasons.neverReported');
 }
 
 /** Everything that is wrong, so that one call can mend it all. */
@@ -63,12 +53,12 @@ export function whereaboutsOf(person, layout) {
   const place = nearestPlace(layout, person);
   return {
     onCourse: joinFacts(
-      courseM !== null && t('rollCall.place.km', { km: formatKm(courseM) }),
+      describeKilometre(courseM),
       offCourseM > OFF_COURSE_M &&
-        t('rollCall.place.offCourse', { distance: formatDistance(offCourseM) }),
+        t('alert.place.offCourse', { distance: formatDistance(offCourseM) }),
     ),
     nearby:
       place &&
-      t('rollCall.place.near', { distance: formatDistance(place.distanceM), name: place.name }),
+      t('alert.place.from', { distance: formatDistance(place.distanceM), name: place.name }),
   };
 }

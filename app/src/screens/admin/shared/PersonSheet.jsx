@@ -32,7 +32,9 @@ export function PersonSheet({ participant, status, children, ...sheet }) {
           )}
         </Row>
         <Row title={phone || t('roster.kinds.no_phone')} detail={phone && t('roster.fields.phone')}>
-          {phone && <CallButton isIconOnly phone={phone} label={t('rollCall.call', { name })} />}
+          {phone && (
+            <CallButton isIconOnly phone={phone} label={t('common.call.named', { name })} />
+          )}
         </Row>
         {children}
       </View>

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { ButtonRow } from '../../../components/ButtonRow.jsx';
 import { CallButton } from '../../../components/CallButton.jsx';
+import { CallParticipantButton } from '../../../components/CallParticipantButton.jsx';
 import { Row } from '../../../components/Row.jsx';
 import { t } from '../../../i18n/index.js';
 import { space } from '../../../theme/index.js';
@@ -20,9 +21,9 @@ export function Calls({ participant: { phone, isMinor, guardian }, event }) {
   return (
     <>
       <ButtonRow>
-        <CallButton
+        <CallParticipantButton
           phone={phone}
-          label={t(phone ? 'alert.call' : 'alert.noPhone')}
+
           style={styles.call}
         />
         <CallHq event={event} style={styles.call} />

@@ -1,15 +1,9 @@
 import { routes } from '@lanterne/shared/api';
-import { OUTCOMES } from '@lanterne/shared/constants';
+import { NoteSheet } from '../../../components/form/NoteSheet.jsx';
+import { OUTCOME_CHOICE } from '../../../components/form/outcomeChoice.js';
 import { useRuntime } from '../../../data/runtimeHooks.js';
 import { formatPerson } from '../../../i18n/format.js';
 import { t } from '../../../i18n/index.js';
-import { NoteSheet } from '../../admin/LiveMonitor/detail/NoteSheet.jsx';
-
-const outcomeChoice = () => ({
-  name: 'outcome',
-  label: t('alert.steps.resolveAlert.choice'),
-  options: OUTCOMES.map(value => ({ value, label: t(`common.outcome.${value}`) })),
-});
 
 /** Confirms a step that ends the assignment. `isGone` when HQ has ended it in the meantime. */
 export function StepSheet({ route, assignment, isGone, onClose }) {
@@ -27,7 +21,7 @@ export function StepSheet({ route, assignment, isGone, onClose }) {
       action={t(`inbox.steps.${route}.label`)}
       text={t(isGone ? 'inbox.steps.gone' : `inbox.steps.${route}.text`)}
       schema={routes[route].body}
-      choice={route === 'resolveAlert' ? outcomeChoice() : undefined}
+      choice={route === 'resolveAlert' ? OUTCOME_CHOICE : undefined}
       onSubmit={handleSubmit}
       onClose={onClose}
     />

@@ -1,22 +1,20 @@
-import { MINUTE_MS } from '@lanterne/shared/constants';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { StyleSheet, View } from 'react-native';
 import { CopyButton } from '../../../components/CopyButton.jsx';
 import { Notice } from '../../../components/Notice.jsx';
 import { Text } from '../../../components/Text.jsx';
+import { isOld } from '../../../data/freshness.js';
 import { useNow } from '../../../data/runtimeHooks.js';
 import { formatAgo, formatCoordinates } from '../../../i18n/format.js';
 import { t } from '../../../i18n/index.js';
+import { describePlace } from '../../../i18n/phrases.js';
 import { space, tabular } from '../../../theme/index.js';
-import { describePlace } from '../../admin/LiveMonitor/words.js';
-
-const OLD_FIX_MS = 2 * MINUTE_MS;
 
 function FixAge({ fixAt }) {
   const now = useNow();
   return (
-    <Text variant="small" color={now - Date.parse(fixAt) < OLD_FIX_MS ? 'muted' : 'warning'}>
-      {t('inbox.where.fix', { ago: formatAgo(fixAt, now) })}
+    <Text variant="small" color={isOld(fixAt, now) ? 'warning' : 'muted'}>
+      {t('common.facts.lastFix', { ago: formatAgo(fixAt, now) })}
     </Text>
   );
 }

@@ -8,7 +8,8 @@ import { useScene } from '../SceneProvider.jsx';
 function describeLeader(leader, now) {
   const person = formatPerson(leader);
   if (leader.distanceM === null) return t('alert.guardian.leadingUnplaced', { person });
-  const [distance, ago] = [formatDistance(leader.distanceM), formatAgo(leader.lastFixAt, now)];
+  const distance = formatDistance(leader.distanceM);
+  const ago = formatAgo(leader.lastFixAt, now);
   return t('alert.guardian.leading', { person, distance, ago });
 }
 

@@ -84,6 +84,9 @@ export function PanelSection({ title, children }) {
   );
 }
 
+/** For each button in a panel's ButtonRow. */
+export const actionStyle = { flexGrow: 1, paddingHorizontal: space.md };
+
 const styles = StyleSheet.create({
   panel: { flexShrink: 1 },
   header: {

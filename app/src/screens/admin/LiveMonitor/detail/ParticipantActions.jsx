@@ -1,16 +1,17 @@
 import { routes } from '@lanterne/shared/api';
 import { useState } from 'react';
 import { Button } from '../../../../components/Button.jsx';
-import { CallButton } from '../../../../components/CallButton.jsx';
+import { ButtonRow } from '../../../../components/ButtonRow.jsx';
+import { CallParticipantButton } from '../../../../components/CallParticipantButton.jsx';
 import { Confirm } from '../../../../components/Confirm.jsx';
+import { NoteSheet } from '../../../../components/form/NoteSheet.jsx';
 import { alertLooks } from '../../../../components/looks.js';
 import { useMarkParticipantMutation, useRaiseAlertMutation } from '../../../../data/fieldApi.js';
 import { formatPerson } from '../../../../i18n/format.js';
 import { t } from '../../../../i18n/index.js';
 import { useOpen } from '../../EventWatch/useOpen.js';
 import { useScene } from '../SceneProvider.jsx';
-import { Actions, actionStyle } from './Actions.jsx';
-import { NoteSheet } from './NoteSheet.jsx';
+import { actionStyle } from './Panel.jsx';
 
 const REPORTED_KINDS = ['help', 'stopped'];
 
@@ -46,11 +47,11 @@ export function ParticipantActions({ person }) {
   const [mark, setMark] = useState(null);
 
   return (
-    <Actions>
-      <CallButton
+    <ButtonRow>
+      <CallParticipantButton
         kind="strong"
         phone={person.phone}
-        label={t(person.phone ? 'alert.call' : 'alert.noPhone')}
+
         style={actionStyle}
       />
       <Button
@@ -78,6 +79,6 @@ export function ParticipantActions({ person }) {
           onClose={() => setMark(null)}
         />
       )}
-    </Actions>
+    </ButtonRow>
   );
 }

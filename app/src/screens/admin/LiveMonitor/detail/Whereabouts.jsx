@@ -3,12 +3,12 @@ import { CopyButton } from '../../../../components/CopyButton.jsx';
 import { Figure } from '../../../../components/Figure.jsx';
 import { Text } from '../../../../components/Text.jsx';
 import { useIsWide } from '../../../../components/useIsWide.js';
+import { isOld } from '../../../../data/freshness.js';
 import { useNow } from '../../../../data/runtimeHooks.js';
 import { formatAgo, formatBattery, formatCoordinates } from '../../../../i18n/format.js';
 import { t } from '../../../../i18n/index.js';
+import { describePlace } from '../../../../i18n/phrases.js';
 import { space, tabular } from '../../../../theme/index.js';
-import { isOld } from '../field.js';
-import { describePlace } from '../words.js';
 
 /** Where someone is and how fresh that is. `figure` is one more `{ label, value }` to lead with. */
 export function Whereabouts({ place, fixAt, battery, figure }) {

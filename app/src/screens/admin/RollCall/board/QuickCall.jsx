@@ -5,5 +5,5 @@ import { guardianOf } from '../words.js';
 /** Calls the person or, for a minor with no number of their own, the guardian. */
 export function QuickCall({ person }) {
   const { name, phone } = (!person.phone && guardianOf(person)) || person;
-  return <CallButton isIconOnly phone={phone} label={t('rollCall.call', { name })} />;
+  return <CallButton isIconOnly phone={phone} label={t('common.call.named', { name })} />;
 }

@@ -2,8 +2,9 @@ import { Pressable } from 'react-native';
 import { Cell } from '../../../../components/table/Cell.jsx';
 import { formatAgo, formatCoordinates } from '../../../../i18n/format.js';
 import { t } from '../../../../i18n/index.js';
+import { describeBattery } from '../../../../i18n/phrases.js';
 import { sizes } from '../../../../theme/index.js';
-import { describeBattery, guardianOf, whereaboutsOf } from '../words.js';
+import { guardianOf, whereaboutsOf } from '../words.js';
 import { QuickCall } from './QuickCall.jsx';
 
 export const statusColumn = statusOf => ({

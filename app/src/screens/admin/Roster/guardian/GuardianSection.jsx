@@ -57,7 +57,7 @@ export function GuardianSection({ participant, event }) {
             />
           )}
           {Boolean(guardian.phone) && (
-            <CallButton isIconOnly label={t('guardian.call')} phone={guardian.phone} />
+            <CallButton isIconOnly label={t('alert.guardian.call')} phone={guardian.phone} />
           )}
         </Row>
       )}

@@ -1,14 +1,14 @@
-import { Loaded } from '../../../components/Loaded.jsx';
-import { Notice } from '../../../components/Notice.jsx';
-import { Sheet } from '../../../components/Sheet.jsx';
-import { Text } from '../../../components/Text.jsx';
-import { formatPerson } from '../../../i18n/format.js';
-import { t } from '../../../i18n/index.js';
+import { Loaded } from '../../../../components/Loaded.jsx';
+import { Notice } from '../../../../components/Notice.jsx';
+import { Sheet } from '../../../../components/Sheet.jsx';
+import { Text } from '../../../../components/Text.jsx';
+import { formatPerson } from '../../../../i18n/format.js';
+import { t } from '../../../../i18n/index.js';
 import { Helpers } from './Helpers.jsx';
-import { useDispatch } from './useDispatch.js';
+import { useDispatchAlert } from './useDispatchAlert.js';
 
 export function ReassignSheet({ alert, query, onClose }) {
-  const { send, isBusy, problem } = useDispatch(alert);
+  const { send, isBusy, problem } = useDispatchAlert(alert);
 
   async function sendAndClose(helper) {
     if (await send(helper)) onClose();

@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native';
-import { CallButton } from '../../../components/CallButton.jsx';
-import { Tappable } from '../../../components/Tappable.jsx';
-import { Text } from '../../../components/Text.jsx';
-import { Tone } from '../../../components/Tone.jsx';
-import { formatPerson } from '../../../i18n/format.js';
-import { t } from '../../../i18n/index.js';
-import { corners, sizes, space, tones } from '../../../theme/index.js';
-import { describeGuardian } from '../EventWatch/calls.js';
-import { useOpen } from '../EventWatch/useOpen.js';
+import { CallButton } from '../../../../components/CallButton.jsx';
+import { Tappable } from '../../../../components/Tappable.jsx';
+import { Text } from '../../../../components/Text.jsx';
+import { Tone } from '../../../../components/Tone.jsx';
+import { formatPerson } from '../../../../i18n/format.js';
+import { t } from '../../../../i18n/index.js';
+import { corners, sizes, space, tones } from '../../../../theme/index.js';
+import { describeGuardian } from '../../EventWatch/calls.js';
+import { useOpen } from '../../EventWatch/useOpen.js';
 
 /** Children whose tracking ended on the course. It stays until each is tracked or brought in. */
 export function ChildCard({ people }) {

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
-import { Text } from '../../../components/Text.jsx';
-import { formatTime } from '../../../i18n/format.js';
-import { t } from '../../../i18n/index.js';
-import { space, tabular } from '../../../theme/index.js';
-import { PanelSection } from '../LiveMonitor/detail/Panel.jsx';
-import { useScene } from '../LiveMonitor/SceneProvider.jsx';
+import { Text } from '../../../../components/Text.jsx';
+import { formatTime } from '../../../../i18n/format.js';
+import { t } from '../../../../i18n/index.js';
+import { space, tabular } from '../../../../theme/index.js';
+import { PanelSection } from '../detail/Panel.jsx';
+import { useScene } from '../SceneProvider.jsx';
 
 const DETAIL_WORDS = {
   opened: kind => t(`common.alertKind.${kind}`),

@@ -1,12 +1,12 @@
 import { isUnclosed } from '@lanterne/shared/rules';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
-import { Notice } from '../../../components/Notice.jsx';
-import { useNow } from '../../../data/runtimeHooks.js';
-import { formatDuration, joinFacts } from '../../../i18n/format.js';
-import { t } from '../../../i18n/index.js';
-import { Whereabouts } from '../LiveMonitor/detail/Whereabouts.jsx';
-import { useScene } from '../LiveMonitor/SceneProvider.jsx';
-import { describeProgress, formatMoment } from '../LiveMonitor/words.js';
+import { Notice } from '../../../../components/Notice.jsx';
+import { useNow } from '../../../../data/runtimeHooks.js';
+import { formatDuration, joinFacts } from '../../../../i18n/format.js';
+import { t } from '../../../../i18n/index.js';
+import { Whereabouts } from '../detail/Whereabouts.jsx';
+import { useScene } from '../SceneProvider.jsx';
+import { describeProgress, formatMoment } from '../words.js';
 
 function durationFigure({ stillSince, openedAt, closedAt }, now) {
   if (stillSince && !closedAt) {

@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native';
-import { Text } from '../../../components/Text.jsx';
-import { useTone } from '../../../components/Tone.jsx';
-import { useIsWide } from '../../../components/useIsWide.js';
-import { formatTime, joinFacts } from '../../../i18n/format.js';
-import { t } from '../../../i18n/index.js';
-import { corners, space } from '../../../theme/index.js';
-import { useWatch } from '../EventWatch/watchHooks.js';
-import { useScene } from './SceneProvider.jsx';
-import { formatMoment } from './words.js';
+import { Text } from '../../../../components/Text.jsx';
+import { useTone } from '../../../../components/Tone.jsx';
+import { useIsWide } from '../../../../components/useIsWide.js';
+import { formatTime, joinFacts } from '../../../../i18n/format.js';
+import { t } from '../../../../i18n/index.js';
+import { corners, space } from '../../../../theme/index.js';
+import { useWatch } from '../../EventWatch/watchHooks.js';
+import { useScene } from '../SceneProvider.jsx';
+import { formatMoment } from '../words.js';
 
 function describeSchedule(scene) {
   const { event, now } = scene;

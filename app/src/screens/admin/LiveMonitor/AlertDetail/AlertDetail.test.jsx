@@ -1,9 +1,9 @@
 import { ApiError } from '@lanterne/shared/api';
 import { MINUTE_MS } from '@lanterne/shared/constants';
 import { fireEvent, screen } from '@testing-library/react-native';
-import { iso, SAMPLE_START, sampleAlert } from '../../../../../dev/standIns/records.js';
-import { MOTO, openWatching } from '../../../../test/monitor.js';
-import { press } from '../../../../test/organizer.js';
+import { iso, SAMPLE_START, sampleAlert } from '../../../../../../dev/standIns/records.js';
+import { MOTO, openWatching } from '../../../../../test/monitor.js';
+import { press } from '../../../../../test/organizer.js';
 
 const now = iso(SAMPLE_START);
 const sent = {

@@ -1,11 +1,11 @@
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import { StyleSheet } from 'react-native';
-import { Button } from '../../../components/Button.jsx';
-import { useIsWide } from '../../../components/useIsWide.js';
-import { t } from '../../../i18n/index.js';
-import { space } from '../../../theme/index.js';
-import { mostSeriousOf } from '../EventWatch/calls.js';
-import { useOpen } from '../EventWatch/useOpen.js';
+import { Button } from '../../../../components/Button.jsx';
+import { useIsWide } from '../../../../components/useIsWide.js';
+import { t } from '../../../../i18n/index.js';
+import { space } from '../../../../theme/index.js';
+import { mostSeriousOf } from '../../EventWatch/calls.js';
+import { useOpen } from '../../EventWatch/useOpen.js';
 
 const ROWS_IN_SIGHT = 3;
 

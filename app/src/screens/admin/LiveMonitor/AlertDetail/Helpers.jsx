@@ -2,14 +2,14 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../../components/Button.jsx';
-import { Notice } from '../../../components/Notice.jsx';
-import { Text } from '../../../components/Text.jsx';
-import { formatAgo, formatDistance, joinFacts } from '../../../i18n/format.js';
-import { t } from '../../../i18n/index.js';
-import { colors, corners, space, tabular } from '../../../theme/index.js';
-import { PanelSection } from '../LiveMonitor/detail/Panel.jsx';
-import { useScene } from '../LiveMonitor/SceneProvider.jsx';
+import { Button } from '../../../../components/Button.jsx';
+import { Notice } from '../../../../components/Notice.jsx';
+import { Text } from '../../../../components/Text.jsx';
+import { formatAgo, formatDistance, joinFacts } from '../../../../i18n/format.js';
+import { t } from '../../../../i18n/index.js';
+import { colors, corners, space, tabular } from '../../../../theme/index.js';
+import { PanelSection } from '../detail/Panel.jsx';
+import { useScene } from '../SceneProvider.jsx';
 
 function describeHelper({ type, role, available, alertId, lastFixAt }, now) {
   if (type === 'post') return t('alert.helpers.post');
@@ -58,7 +58,8 @@ function titleOf({ nearest, lat }) {
 export function Helpers({ detail, dispatch }) {
   const [showsOthers, setShowsOthers] = useState(false);
   const isNotSent = ({ id }) => id !== (detail.responderId ?? detail.staffPostId);
-  const [nearest, others] = [detail.nearest.filter(isNotSent), detail.others.filter(isNotSent)];
+  const nearest = detail.nearest.filter(isNotSent);
+  const others = detail.others.filter(isNotSent);
 
   return (
     <PanelSection title={titleOf(detail)}>

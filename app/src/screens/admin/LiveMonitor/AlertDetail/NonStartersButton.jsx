@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { Button } from '../../../components/Button.jsx';
-import { Confirm } from '../../../components/Confirm.jsx';
-import { useMarkNonStartersMutation } from '../../../data/fieldApi.js';
-import { t } from '../../../i18n/index.js';
-import { useEventId } from '../../../navigation/eventId.js';
+import { Button } from '../../../../components/Button.jsx';
+import { Confirm } from '../../../../components/Confirm.jsx';
+import { useMarkNonStartersMutation } from '../../../../data/fieldApi.js';
+import { t } from '../../../../i18n/index.js';
+import { useEventId } from '../../../../navigation/eventId.js';
 
 export function NonStartersButton({ alerts, kind }) {
   const eventId = useEventId();

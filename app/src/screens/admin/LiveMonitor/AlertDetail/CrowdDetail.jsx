@@ -1,18 +1,18 @@
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { Checkbox } from '../../../components/form/Checkbox.jsx';
-import { alertLooks } from '../../../components/looks.js';
-import { Row } from '../../../components/Row.jsx';
-import { Text } from '../../../components/Text.jsx';
-import { formatAgo, formatPerson, joinFacts } from '../../../i18n/format.js';
-import { t } from '../../../i18n/index.js';
-import { space } from '../../../theme/index.js';
-import { AWAY } from '../EventWatch/alertRows.js';
-import { describeRow } from '../EventWatch/calls.js';
-import { useOpen } from '../EventWatch/useOpen.js';
-import { Panel, PanelList } from '../LiveMonitor/detail/Panel.jsx';
-import { useScene } from '../LiveMonitor/SceneProvider.jsx';
-import { describePlace } from '../LiveMonitor/words.js';
+import { Checkbox } from '../../../../components/form/Checkbox.jsx';
+import { useTicks } from '../../../../components/form/useTicks.js';
+import { alertLooks } from '../../../../components/looks.js';
+import { Row } from '../../../../components/Row.jsx';
+import { Text } from '../../../../components/Text.jsx';
+import { formatAgo, formatPerson, joinFacts } from '../../../../i18n/format.js';
+import { t } from '../../../../i18n/index.js';
+import { describePlace } from '../../../../i18n/phrases.js';
+import { space } from '../../../../theme/index.js';
+import { AWAY } from '../../EventWatch/alertRows.js';
+import { describeRow } from '../../EventWatch/calls.js';
+import { useOpen } from '../../EventWatch/useOpen.js';
+import { Panel, PanelList } from '../detail/Panel.jsx';
+import { useScene } from '../SceneProvider.jsx';
 import { NonStartersButton } from './NonStartersButton.jsx';
 import { SilenceButton } from './SilenceButton.jsx';
 
@@ -22,12 +22,10 @@ export function CrowdDetail({ row }) {
   const open = useOpen();
   const { alerts } = row;
   // Whoever joins after it was opened has not been looked at, so starts unticked.
-  const [tickedIds, setTickedIds] = useState(() => alerts.map(({ id }) => id));
+  const ticks = useTicks(alerts.map(({ id }) => id));
 
   const isAway = row.key === AWAY;
   const { what, who } = describeRow(row);
-  const tick = (id, isTicked) =>
-    setTickedIds(ids => (isTicked ? [...ids, id] : ids.filter(each => each !== id)));
 
   function drawAlert({ item: alert }) {
     const { id, participant, isSounding } = alert;
@@ -51,8 +49,8 @@ export function CrowdDetail({ row }) {
           <Checkbox
             isLabelHidden
             label={t('alert.crowd.choose', { name: participant.name })}
-            value={tickedIds.includes(id)}
-            onChange={isTicked => tick(id, isTicked)}
+            value={ticks.has(id)}
+            onChange={isTicked => ticks.set([id], isTicked)}
           />
         )}
       </Row>
@@ -63,10 +61,7 @@ export function CrowdDetail({ row }) {
     <>
       <SilenceButton alerts={alerts} />
       {isAway && (
-        <NonStartersButton
-          kind="strong"
-          alerts={alerts.filter(({ id }) => tickedIds.includes(id))}
-        />
+        <NonStartersButton kind="strong" alerts={alerts.filter(({ id }) => ticks.has(id))} />
       )}
     </>
   );

@@ -1,12 +1,12 @@
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
-import { GroupFilter } from '../../../components/form/GroupFilter.jsx';
-import { SearchField } from '../../../components/form/SearchField.jsx';
-import { Text } from '../../../components/Text.jsx';
-import { t } from '../../../i18n/index.js';
-import { colors, corners, lifts, space } from '../../../theme/index.js';
-import { useOpen } from '../EventWatch/useOpen.js';
-import { PersonLine } from './PersonLine.jsx';
-import { useScene } from './SceneProvider.jsx';
+import { GroupFilter } from '../../../../components/form/GroupFilter.jsx';
+import { SearchField } from '../../../../components/form/SearchField.jsx';
+import { Text } from '../../../../components/Text.jsx';
+import { t } from '../../../../i18n/index.js';
+import { colors, corners, lifts, space } from '../../../../theme/index.js';
+import { useOpen } from '../../EventWatch/useOpen.js';
+import { PersonLine } from '../PersonLine.jsx';
+import { useScene } from '../SceneProvider.jsx';
 
 const MOST_RESULTS = 6;
 

@@ -1,13 +1,13 @@
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import VolumeX from 'lucide-react-native/icons/volume-x';
 import { StyleSheet, View } from 'react-native';
-import { Chip } from '../../../components/Chip.jsx';
-import { Text } from '../../../components/Text.jsx';
-import { formatCount } from '../../../i18n/format.js';
-import { t } from '../../../i18n/index.js';
-import { space } from '../../../theme/index.js';
-import { useIsSoundBlocked } from '../EventWatch/watchHooks.js';
-import { useScene } from './SceneProvider.jsx';
+import { Chip } from '../../../../components/Chip.jsx';
+import { Text } from '../../../../components/Text.jsx';
+import { formatCount } from '../../../../i18n/format.js';
+import { t } from '../../../../i18n/index.js';
+import { space } from '../../../../theme/index.js';
+import { useIsSoundBlocked } from '../../EventWatch/watchHooks.js';
+import { useScene } from '../SceneProvider.jsx';
 
 export function AlertsHeading() {
   const { rows } = useScene();

@@ -1,10 +1,10 @@
 import { routes } from '@lanterne/shared/api';
-import { OUTCOMES } from '@lanterne/shared/constants';
 import { z } from 'zod';
-import { useAlertStepMutation } from '../../../data/alertsApi.js';
-import { formatPerson } from '../../../i18n/format.js';
-import { t } from '../../../i18n/index.js';
-import { NoteSheet } from '../LiveMonitor/detail/NoteSheet.jsx';
+import { NoteSheet } from '../../../../components/form/NoteSheet.jsx';
+import { OUTCOME_CHOICE } from '../../../../components/form/outcomeChoice.js';
+import { useAlertStepMutation } from '../../../../data/alertsApi.js';
+import { formatPerson } from '../../../../i18n/format.js';
+import { t } from '../../../../i18n/index.js';
 
 function radioStepsOf({ status, acceptedAt }) {
   if (status === 'on_scene') return ['markNotFound'];
@@ -28,11 +28,7 @@ function formOf(step, alert) {
   if (step === 'markFalseAlarm')
     return { schema, kind: 'strong', defaultValues: { soundedAt: alert.soundedAt } };
   if (step === 'standDownAlert') return { schema, kind: 'strong' };
-  const options = OUTCOMES.map(value => ({ value, label: t(`common.outcome.${value}`) }));
-  return {
-    schema,
-    choice: { name: 'outcome', label: t('alert.steps.resolveAlert.choice'), options },
-  };
+  return { schema, choice: OUTCOME_CHOICE };
 }
 
 /** `step` names a route, or is `radio`, whose form chooses among the responder's own steps. */

@@ -1,20 +1,21 @@
 import { memo } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { standingLooks } from '../../../components/looks.js';
-import { Tappable } from '../../../components/Tappable.jsx';
-import { Text } from '../../../components/Text.jsx';
-import { useIsWide } from '../../../components/useIsWide.js';
-import { formatCount } from '../../../i18n/format.js';
-import { t } from '../../../i18n/index.js';
-import { colors, corners, space, tabular } from '../../../theme/index.js';
-import { useOpen } from '../EventWatch/useOpen.js';
-import { countsOf } from './field.js';
-import { useScene } from './SceneProvider.jsx';
+import { standingLooks } from '../../../../components/looks.js';
+import { Tappable } from '../../../../components/Tappable.jsx';
+import { Text } from '../../../../components/Text.jsx';
+import { useIsWide } from '../../../../components/useIsWide.js';
+import { formatCount } from '../../../../i18n/format.js';
+import { t } from '../../../../i18n/index.js';
+import { colors, corners, space, tabular } from '../../../../theme/index.js';
+import { useOpen } from '../../EventWatch/useOpen.js';
+import { countsOf } from '../field.js';
+import { useScene } from '../SceneProvider.jsx';
 
 const Count = memo(function Count({ standing, count, isSelected }) {
   const open = useOpen();
   const isWide = useIsWide();
-  const [name, total] = [t(`common.standing.${standing}`), formatCount(count)];
+  const name = t(`common.standing.${standing}`);
+  const total = formatCount(count);
 
   return (
     <Tappable

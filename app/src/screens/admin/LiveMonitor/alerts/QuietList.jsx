@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../../components/Button.jsx';
-import { Text } from '../../../components/Text.jsx';
-import { formatCount, joinFacts } from '../../../i18n/format.js';
-import { t } from '../../../i18n/index.js';
-import { space } from '../../../theme/index.js';
-import { useOpen } from '../EventWatch/useOpen.js';
-import { peopleIn } from './field.js';
-import { PersonLine } from './PersonLine.jsx';
-import { nameList } from './words.js';
+import { Button } from '../../../../components/Button.jsx';
+import { Text } from '../../../../components/Text.jsx';
+import { formatCount, joinFacts } from '../../../../i18n/format.js';
+import { t } from '../../../../i18n/index.js';
+import { space } from '../../../../theme/index.js';
+import { useOpen } from '../../EventWatch/useOpen.js';
+import { peopleIn } from '../field.js';
+import { PersonLine } from '../PersonLine.jsx';
+import { nameList } from '../words.js';
 
 const MOST_SHOWN = 6;
 

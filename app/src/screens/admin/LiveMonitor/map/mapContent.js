@@ -1,10 +1,10 @@
 // What the monitor hands to its map.
 import { RESPONDER_FIX_MAX_AGE_MS } from '@lanterne/shared/constants';
 import { fromMetres } from '@lanterne/shared/geo';
-import { standingLooks } from '../../../components/looks.js';
-import { t } from '../../../i18n/index.js';
-import { AWAY } from '../EventWatch/alertRows.js';
-import { isOld } from './field.js';
+import { standingLooks } from '../../../../components/looks.js';
+import { isOld } from '../../../../data/freshness.js';
+import { t } from '../../../../i18n/index.js';
+import { AWAY } from '../../EventWatch/alertRows.js';
 
 const SURROUNDINGS_M = 600;
 

@@ -1,17 +1,17 @@
 import { distanceM } from '@lanterne/shared/geo';
-import { Button } from '../../../components/Button.jsx';
-import { CallButton } from '../../../components/CallButton.jsx';
-import { Row } from '../../../components/Row.jsx';
-import { Text } from '../../../components/Text.jsx';
-import { useNow } from '../../../data/runtimeHooks.js';
-import { formatAgo, formatDistance, joinFacts } from '../../../i18n/format.js';
-import { t } from '../../../i18n/index.js';
-import { colors, stateColors } from '../../../theme/index.js';
-import { Actions, actionStyle } from '../LiveMonitor/detail/Actions.jsx';
-import { PanelSection } from '../LiveMonitor/detail/Panel.jsx';
-import { isOld } from '../LiveMonitor/field.js';
-import { useScene } from '../LiveMonitor/SceneProvider.jsx';
-import { describeProgress, progressOf } from '../LiveMonitor/words.js';
+import { Button } from '../../../../components/Button.jsx';
+import { ButtonRow } from '../../../../components/ButtonRow.jsx';
+import { CallButton } from '../../../../components/CallButton.jsx';
+import { Row } from '../../../../components/Row.jsx';
+import { Text } from '../../../../components/Text.jsx';
+import { isOld } from '../../../../data/freshness.js';
+import { useNow } from '../../../../data/runtimeHooks.js';
+import { formatAgo, formatDistance, joinFacts } from '../../../../i18n/format.js';
+import { t } from '../../../../i18n/index.js';
+import { colors, stateColors } from '../../../../theme/index.js';
+import { actionStyle, PanelSection } from '../detail/Panel.jsx';
+import { useScene } from '../SceneProvider.jsx';
+import { describeProgress, progressOf } from '../words.js';
 
 const BARS = {
   sent: colors.action,
@@ -53,7 +53,7 @@ export function Assignment({ alert, onBegin }) {
           <CallButton
             isIconOnly
             phone={responder.phone}
-            label={t('monitor.people.call', { name: responder.name })}
+            label={t('common.call.named', { name: responder.name })}
           />
         )}
       </Row>
@@ -64,10 +64,10 @@ export function Assignment({ alert, onBegin }) {
       )}
       {progress === 'on_scene' && stepButton('resolveAlert', true)}
       {stepButton('radio')}
-      <Actions>
+      <ButtonRow>
         {stepButton('reassign', progress === 'unanswered')}
         {stepButton('standDownAlert')}
-      </Actions>
+      </ButtonRow>
     </PanelSection>
   );
 }

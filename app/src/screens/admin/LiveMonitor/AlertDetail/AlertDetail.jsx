@@ -1,21 +1,21 @@
 import { SECOND_MS } from '@lanterne/shared/constants';
 import { isUnclosed } from '@lanterne/shared/rules';
 import { useState } from 'react';
-import { Button } from '../../../components/Button.jsx';
-import { CallButton } from '../../../components/CallButton.jsx';
-import { Loaded } from '../../../components/Loaded.jsx';
-import { alertLooks } from '../../../components/looks.js';
-import { Notice } from '../../../components/Notice.jsx';
-import { useIsWide } from '../../../components/useIsWide.js';
-import { useAlertDetail } from '../../../data/alertsApi.js';
-import { formatPerson, joinFacts } from '../../../i18n/format.js';
-import { t } from '../../../i18n/index.js';
-import { isAwayFromCourse } from '../EventWatch/alertRows.js';
-import { useOpen } from '../EventWatch/useOpen.js';
-import { Actions, actionStyle } from '../LiveMonitor/detail/Actions.jsx';
-import { GuardianRow } from '../LiveMonitor/detail/GuardianRow.jsx';
-import { Panel, PanelBody } from '../LiveMonitor/detail/Panel.jsx';
-import { useScene } from '../LiveMonitor/SceneProvider.jsx';
+import { Button } from '../../../../components/Button.jsx';
+import { ButtonRow } from '../../../../components/ButtonRow.jsx';
+import { CallParticipantButton } from '../../../../components/CallParticipantButton.jsx';
+import { Loaded } from '../../../../components/Loaded.jsx';
+import { alertLooks } from '../../../../components/looks.js';
+import { Notice } from '../../../../components/Notice.jsx';
+import { useIsWide } from '../../../../components/useIsWide.js';
+import { useAlertDetail } from '../../../../data/alertsApi.js';
+import { formatPerson, joinFacts } from '../../../../i18n/format.js';
+import { t } from '../../../../i18n/index.js';
+import { isAwayFromCourse } from '../../EventWatch/alertRows.js';
+import { useOpen } from '../../EventWatch/useOpen.js';
+import { GuardianRow } from '../detail/GuardianRow.jsx';
+import { actionStyle, Panel, PanelBody } from '../detail/Panel.jsx';
+import { useScene } from '../SceneProvider.jsx';
 import { AlertFacts } from './AlertFacts.jsx';
 import { Assignment } from './Assignment.jsx';
 import { Helpers } from './Helpers.jsx';
@@ -24,7 +24,7 @@ import { ReassignSheet } from './ReassignSheet.jsx';
 import { SilenceButton } from './SilenceButton.jsx';
 import { StepSheet } from './StepSheet.jsx';
 import { Timeline } from './Timeline.jsx';
-import { useDispatch } from './useDispatch.js';
+import { useDispatchAlert } from './useDispatchAlert.js';
 
 // Responders move without the alert changing.
 const RANK_AGAIN_MS = 5 * SECOND_MS;
@@ -34,7 +34,7 @@ export function AlertDetail({ alert }) {
   const open = useOpen();
   const isWide = useIsWide();
   const query = useAlertDetail(alert, { pollingInterval: isUnclosed(alert) ? RANK_AGAIN_MS : 0 });
-  const dispatch = useDispatch(alert);
+  const dispatch = useDispatchAlert(alert);
   // A sheet acts on the alert as it was when the sheet opened, and outlives any change to it.
   const [sheet, setSheet] = useState(null);
 
@@ -45,11 +45,11 @@ export function AlertDetail({ alert }) {
   const closeSheet = () => setSheet(null);
 
   const actions = (
-    <Actions>
-      <CallButton
+    <ButtonRow>
+      <CallParticipantButton
         kind="strong"
         phone={participant.phone}
-        label={t(participant.phone ? 'alert.call' : 'alert.noPhone')}
+
         style={actionStyle}
       />
       {status === 'open' && (
@@ -59,7 +59,7 @@ export function AlertDetail({ alert }) {
           style={actionStyle}
         />
       )}
-    </Actions>
+    </ButtonRow>
   );
   const footer = (isWide || alert.isSounding) && (
     <>

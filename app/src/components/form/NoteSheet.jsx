@@ -1,11 +1,9 @@
-import { Button } from '../../../../components/Button.jsx';
-import { ChoiceGrid } from '../../../../components/form/ChoiceGrid.jsx';
-import { FormField } from '../../../../components/form/FormField.jsx';
-import { useCheckedForm } from '../../../../components/form/useCheckedForm.js';
-import { Notice } from '../../../../components/Notice.jsx';
-import { Sheet } from '../../../../components/Sheet.jsx';
-import { Text } from '../../../../components/Text.jsx';
-import { t } from '../../../../i18n/index.js';
+import { t } from '../../i18n/index.js';
+import { Text } from '../Text.jsx';
+import { ChoiceGrid } from './ChoiceGrid.jsx';
+import { FormField } from './FormField.jsx';
+import { SubmitSheet } from './SubmitSheet.jsx';
+import { useCheckedForm } from './useCheckedForm.js';
 
 /**
  * Confirms a step that goes on an alert's timeline, with a note. `choice` adds a field to pick
@@ -15,7 +13,7 @@ export function NoteSheet({
   label,
   action,
   text,
-  kind = 'action',
+  kind,
   schema,
   choice,
   defaultValues,
@@ -28,23 +26,20 @@ export function NoteSheet({
     onSubmit: values => onSubmit(values).then(onClose),
   });
 
-  const footer = (
-    <>
-      <Notice text={form.problem} />
-      <Button isLarge kind={kind} label={action} isBusy={form.isBusy} onPress={form.submit} />
-    </>
-  );
   return (
-    <Sheet
+    <SubmitSheet
+      form={form}
+      kind={kind}
       label={label}
       title={action}
       hasChanges={form.watch('note') !== ''}
-      footer={footer}
+      submitLabel={action}
+      problem={form.problem}
       onClose={onClose}
     >
       <Text color="muted">{text}</Text>
       {choice && <FormField form={form} as={ChoiceGrid} {...choice} />}
       <FormField multiline form={form} name="note" label={t('alert.note')} />
-    </Sheet>
+    </SubmitSheet>
   );
 }

@@ -4,11 +4,11 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Clock from 'lucide-react-native/icons/clock';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import ListChecks from 'lucide-react-native/icons/list-checks';
-import { formatCount, formatDuration } from '../../../i18n/format.js';
-import { t } from '../../../i18n/index.js';
-import { Banner } from '../EventWatch/Banner.jsx';
-import { useScene } from './SceneProvider.jsx';
-import { formatMoment } from './words.js';
+import { formatCount, formatDuration } from '../../../../i18n/format.js';
+import { t } from '../../../../i18n/index.js';
+import { Banner } from '../../EventWatch/Banner.jsx';
+import { useScene } from '../SceneProvider.jsx';
+import { formatMoment } from '../words.js';
 
 const PHASES = {
   before: { level: 'calm', icon: Clock, until: 'opensAt', action: 'startBoard' },

@@ -1,16 +1,17 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { alertLooks } from '../../../components/looks.js';
-import { Tappable } from '../../../components/Tappable.jsx';
-import { Text } from '../../../components/Text.jsx';
-import { useNow } from '../../../data/runtimeHooks.js';
-import { formatTimer, joinFacts } from '../../../i18n/format.js';
-import { t } from '../../../i18n/index.js';
-import { colors, corners, faded, space, tabular, tones } from '../../../theme/index.js';
-import { AWAY, isAwayFromCourse, isUnattendedHelp } from '../EventWatch/alertRows.js';
-import { describeRow } from '../EventWatch/calls.js';
-import { useOpen } from '../EventWatch/useOpen.js';
-import { describePlace, describeProgress, progressOf } from './words.js';
+import { alertLooks } from '../../../../components/looks.js';
+import { Tappable } from '../../../../components/Tappable.jsx';
+import { Text } from '../../../../components/Text.jsx';
+import { useNow } from '../../../../data/runtimeHooks.js';
+import { formatTimer, joinFacts } from '../../../../i18n/format.js';
+import { t } from '../../../../i18n/index.js';
+import { describePlace } from '../../../../i18n/phrases.js';
+import { colors, corners, faded, space, tabular, tones } from '../../../../theme/index.js';
+import { AWAY, isAwayFromCourse, isUnattendedHelp } from '../../EventWatch/alertRows.js';
+import { describeRow } from '../../EventWatch/calls.js';
+import { useOpen } from '../../EventWatch/useOpen.js';
+import { describeProgress, progressOf } from '../words.js';
 
 const PROGRESS_COLORS = {
   open: 'text',
@@ -47,11 +48,9 @@ export const AlertRow = memo(function AlertRow({ row, isSelected }) {
   const [alert] = row.alerts;
   const { icon: Icon, color, textColor } = alertLooks[alert.kind];
   const { what, who } = describeRow(row);
-  const [where, minors, news] = [
-    describeWhere(row),
-    describeMinors(row.alerts),
-    describeNews(row.alerts),
-  ];
+  const where = describeWhere(row);
+  const minors = describeMinors(row.alerts);
+  const news = describeNews(row.alerts);
   const reassurance = row.alerts.length === 1 && alert.reassurance;
 
   return (

@@ -1,7 +1,7 @@
 import BellOff from 'lucide-react-native/icons/bell-off';
-import { Button } from '../../../components/Button.jsx';
-import { t } from '../../../i18n/index.js';
-import { useOpen } from '../EventWatch/useOpen.js';
+import { Button } from '../../../../components/Button.jsx';
+import { t } from '../../../../i18n/index.js';
+import { useOpen } from '../../EventWatch/useOpen.js';
 
 /** For alerts that sound while they are already open: the screen may have nobody in front of it. */
 export function SilenceButton({ alerts }) {

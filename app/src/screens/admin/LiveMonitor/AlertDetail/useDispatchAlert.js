@@ -1,8 +1,8 @@
-import { useAttempt } from '../../../components/useAttempt.js';
-import { useAlertStepMutation } from '../../../data/alertsApi.js';
+import { useAttempt } from '../../../../components/useAttempt.js';
+import { useAlertStepMutation } from '../../../../data/alertsApi.js';
 
 /** `send(helper)` dispatches a responder or a post, and gives whether that succeeded. */
-export function useDispatch(alert) {
+export function useDispatchAlert(alert) {
   const [takeStep] = useAlertStepMutation();
   const { attempt, isBusy, problem } = useAttempt();
 

@@ -1,15 +1,15 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
-import { Row } from '../../../components/Row.jsx';
-import { t } from '../../../i18n/index.js';
-import { space } from '../../../theme/index.js';
-import { isUnattendedHelp } from '../EventWatch/alertRows.js';
-import { isUntrackedChild } from '../EventWatch/calls.js';
+import { Row } from '../../../../components/Row.jsx';
+import { t } from '../../../../i18n/index.js';
+import { space } from '../../../../theme/index.js';
+import { isUnattendedHelp } from '../../EventWatch/alertRows.js';
+import { isUntrackedChild } from '../../EventWatch/calls.js';
+import { CONCERNS_LIST } from '../field.js';
+import { useScene } from '../SceneProvider.jsx';
 import { AlertRow } from './AlertRow.jsx';
 import { ChildCard } from './ChildCard.jsx';
-import { CONCERNS_LIST } from './field.js';
 import { QuietList } from './QuietList.jsx';
-import { useScene } from './SceneProvider.jsx';
 import { SoundingShortcut } from './SoundingShortcut.jsx';
 
 /** Unclosed alerts, oldest first. Calls for help with nobody sent stay above the part that scrolls. */

@@ -1,9 +1,9 @@
 import { toPoint } from '@lanterne/shared/geo';
 import { isUnclosed } from '@lanterne/shared/rules';
-import { useAlertDetail } from '../../../data/alertsApi.js';
-import { useTrail } from '../../../data/fieldApi.js';
+import { useAlertDetail } from '../../../../data/alertsApi.js';
+import { useTrail } from '../../../../data/fieldApi.js';
+import { useScene } from '../SceneProvider.jsx';
 import { surroundingsOf } from './mapContent.js';
-import { useScene } from './SceneProvider.jsx';
 
 /** The map's props for what is selected: an alert with its helpers, or a person with their trail. */
 export function useMapFocus() {
