@@ -12,6 +12,7 @@ const MOST_GUESSES = 6;
 // Ground that no fix shows is counted only on good evidence: finishing someone a lap early would
 // leave them unwatched.
 const DOUBT_PER_UNSEEN_M = 0.25;
+const DOUBT_PER_TOO_FAST_M = 2;
 // More than going backwards, which fails to explain each metre twice.
 const DOUBT_PER_DETOUR_M = 3;
 // In a gap they may have gone somewhat faster than their pace so far.
@@ -60,7 +61,7 @@ function movesFrom(course, fromM, passes, { hopM, mostM }) {
   for (const pass of passes) {
     for (const toM of inLapsAround(course, pass, fromM)) {
       const movedM = toM - fromM;
-      const unexplainedM = Math.max(hopM - movedM, movedM - mostM, 0);
+      const unexplainedM = Math.max(hopM - movedM, (movedM - mostM) * DOUBT_PER_TOO_FAST_M, 0);
       const unseenM = Math.max(movedM - hopM, 0);
       const doubt = Math.min(offTheRoadM(pass), hopM) + unexplainedM + unseenM * DOUBT_PER_UNSEEN_M;
       moves.push({ toM, doubt, isShortCut: movedM - mostM > SHORT_CUT_M });

@@ -55,6 +55,12 @@ describe('distance', () => {
     expectCovered(startTimeline({ course }).fix().wait(1000).reappearAt(5000, 5000), 10_000);
   });
 
+  test('gains no lap from a stray fix across a small loop', () => {
+    const course = LOOP.map(corner => corner.map(metres => metres / 10));
+    const day = startTimeline({ course, laps: 5 }).rideAlong(course).wait(2).fix(at(100, 125));
+    expectCovered(day.rideAlong(course), 800);
+  });
+
   test('ignores an impossible jump', () => {
     expectCovered(startTimeline().rideTo(2000).wait(10).fix(at(9900)), 2000);
   });
