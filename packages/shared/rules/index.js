@@ -1,4 +1,5 @@
 export { alertStage, isUnclosed, moveAlert, sounding } from './alertMoves.js';
+export { isBatteryLow } from './battery.js';
 export { isImpossibleJump, isUsableFix } from './fixes.js';
 export { bibKey, codeKey, isSameName, searchPeople } from './identity.js';
 export { rankHelpers } from './nearest.js';

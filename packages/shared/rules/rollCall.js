@@ -1,7 +1,8 @@
 // Where each person stands on the start board and in the roll call. Everyone is in exactly one
 // category of each, so the counts add up to the roster. Records are as the API sends them.
-import { DONE_STATES, LOW_BATTERY_LEVEL, MINUTE_MS } from '../constants/index.js';
+import { DONE_STATES, MINUTE_MS } from '../constants/index.js';
 import { isUnclosed } from './alertMoves.js';
+import { isBatteryLow } from './battery.js';
 
 // Four missed fixes of a phone that is saving its battery.
 const SILENT_AFTER_MS = 2 * MINUTE_MS;
@@ -20,7 +21,7 @@ export function startBoardCategoryOf(participant, { opensAt }, now) {
   const quietSince = Math.max(...[opensAt, consentAt, lastFixAt].map(toMs));
   if (now - quietSince >= SILENT_AFTER_MS) return 'silent';
   if (phoneProblems.length > 0) return 'phone_problem';
-  if (battery !== null && battery < LOW_BATTERY_LEVEL) return 'low_battery';
+  if (isBatteryLow(battery)) return 'low_battery';
   return WATCHED_STATES.includes(state) && lastFixAt ? 'reporting' : 'ready';
 }
 

@@ -1,6 +1,6 @@
 // Sorts the field for the monitor. Records are as the API sends them.
-import { LOW_BATTERY_LEVEL, MINUTE_MS, OFF_COURSE_M } from '@lanterne/shared/constants';
-import { isUnclosed, standingOf } from '@lanterne/shared/rules';
+import { MINUTE_MS, OFF_COURSE_M } from '@lanterne/shared/constants';
+import { isBatteryLow, isUnclosed, standingOf } from '@lanterne/shared/rules';
 import { isOnlineWithoutGps } from '../../../data/freshness.js';
 
 const LONG_AID_STAY_MS = 20 * MINUTE_MS;
@@ -14,7 +14,7 @@ const CONCERNS = {
   no_gps: (person, { now }) => isOnlineWithoutGps(person, now),
   off_course: (person, { hasStarted }) => hasStarted && person.offCourseM > OFF_COURSE_M,
   at_aid: ({ aidStay }, { now }) => aidStay && now - Date.parse(aidStay.since) > LONG_AID_STAY_MS,
-  battery: ({ battery }) => battery !== null && battery < LOW_BATTERY_LEVEL,
+  battery: ({ battery }) => isBatteryLow(battery),
 };
 const CONCERN_NAMES = Object.keys(CONCERNS);
 
