@@ -1,10 +1,11 @@
 import X from 'lucide-react-native/icons/x';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { t } from '../i18n/index.js';
 import { colors, corners, lifts, sizes, space } from '../theme/index.js';
 import { Button } from './Button.jsx';
 import { Heading } from './Heading.jsx';
+import { SheetModal } from './SheetModal.jsx';
 import { Tone } from './Tone.jsx';
 import { useIsWide } from './useIsWide.js';
 
@@ -13,15 +14,7 @@ export function SheetFrame({ label, title, footer, width = sizes.formWidth, onCl
   const isWide = useIsWide();
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      accessibilityRole="dialog"
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <SheetModal title={title} onClose={onClose}>
       <SafeAreaProvider>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.scrim} />
         <SafeAreaView edges={['top', 'left', 'right']} style={styles.stage}>
@@ -49,7 +42,7 @@ export function SheetFrame({ label, title, footer, width = sizes.formWidth, onCl
           </KeyboardAvoidingView>
         </SafeAreaView>
       </SafeAreaProvider>
-    </Modal>
+    </SheetModal>
   );
 }
 

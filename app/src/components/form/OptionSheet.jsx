@@ -8,8 +8,9 @@ import { Tappable } from '../Tappable.jsx';
 import { Text } from '../Text.jsx';
 import { SEARCHABLE_FROM, SearchField } from './SearchField.jsx';
 
-/** A sheet that picks one of `options`, each `{ value, label }`, and then closes. */
-export function OptionSheet({ title, options, value, onChange, onClose }) {
+// The search is kept inside the sheet: on iOS a stacked sheet gets new props a moment late, which
+// would move the cursor.
+function Options({ title, options, value, onChange, onClose }) {
   const [search, setSearch] = useState('');
   const wanted = search.trim().toLowerCase();
   const shown = options.filter(option => option.label.toLowerCase().includes(wanted));
@@ -20,7 +21,7 @@ export function OptionSheet({ title, options, value, onChange, onClose }) {
   }
 
   return (
-    <Sheet title={title} onClose={onClose}>
+    <>
       {options.length >= SEARCHABLE_FROM && (
         <SearchField label={t('common.search')} value={search} onChange={setSearch} />
       )}
@@ -41,6 +42,15 @@ export function OptionSheet({ title, options, value, onChange, onClose }) {
         ))}
       </View>
       {shown.length === 0 && <Text color="muted">{t('common.noMatch')}</Text>}
+    </>
+  );
+}
+
+/** A sheet that picks one of `options`, each `{ value, label }`, and then closes. */
+export function OptionSheet(props) {
+  return (
+    <Sheet title={props.title} onClose={props.onClose}>
+      <Options {...props} />
     </Sheet>
   );
 }
