@@ -80,6 +80,12 @@ describe('tracking', () => {
     expectShown(/Looking for GPS/);
   });
 
+  test('says that the system has refused to start GPS', async () => {
+    const { phone } = await createPocket({ ...ON_SCREEN, refusesGps: true });
+    phone.log.crashes.length = 0;
+    expectShown(/GPS did not start/);
+  });
+
   test(`"I'm OK" does nothing when nothing is asked`, async () => {
     await showRiding();
     expect(screen.getByTestId('ok-button')).toBeDisabled();
@@ -186,4 +192,30 @@ test('a phone that was signed out says that its help request did not go', async 
   backend.answer('requestHelp', refusal(401, 'BIB_RELEASED'));
   await holdHelp();
   expect(await screen.findByText(/Your help request was not sent/)).toBeOnTheScreen();
+});
+
+describe('help with GPS off, when a locked phone would stop the app,', () => {
+  async function askOffline() {
+    const pocket = await showWaiting();
+    await pocket.setNetwork('offline');
+    await holdHelp();
+    return pocket;
+  }
+
+  test('keeps the screen on while it is unsent', async () => {
+    const { phone } = await askOffline();
+    expect(phone.log.isKeptAwake).toBe(true);
+  });
+
+  test('lets the screen sleep once it is sent', async () => {
+    const { phone, setNetwork } = await askOffline();
+    await setNetwork('online');
+    expect(phone.log.isKeptAwake).toBe(false);
+  });
+
+  test('says that news of it needs the app open', async () => {
+    const { setNetwork } = await askOffline();
+    await setNetwork('online');
+    expectShown(/keep the app open for news/);
+  });
 });

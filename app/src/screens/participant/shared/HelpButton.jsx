@@ -10,7 +10,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { Confirm } from '../../../components/Confirm.jsx';
-import { useRuntime } from '../../../data/runtimeHooks.js';
+import { useRuntime, useSubscribed } from '../../../data/runtimeHooks.js';
 import { t } from '../../../i18n/index.js';
 import { colors, faded } from '../../../theme/index.js';
 import { bigButton, BigLabel } from './BigLabel.jsx';
@@ -39,11 +39,24 @@ function useHoldFeedback(isHolding, haptics) {
   return useAnimatedStyle(() => ({ width: `${share.value * 100}%` }), [share]);
 }
 
+/** With GPS off, a phone that locked itself would stop trying to send the request. */
+function useAwakeUntilSent(ride, screen) {
+  const { alert, isTracking } = useSubscribed(ride);
+  const isNeeded = alert?.stage === 'unsent' && !isTracking;
+
+  useEffect(() => {
+    if (!isNeeded) return undefined;
+    screen.keepAwake(true);
+    return () => void screen.keepAwake(false);
+  }, [isNeeded, screen]);
+}
+
 export function HelpButton() {
   const { ride, devices } = useRuntime();
   const [isHolding, setIsHolding] = useState(false);
   const [isAsking, setIsAsking] = useState(false);
   const fill = useHoldFeedback(isHolding, devices.haptics);
+  useAwakeUntilSent(ride, devices.screen);
 
   function send() {
     setIsHolding(false);

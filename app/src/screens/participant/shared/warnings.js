@@ -1,11 +1,15 @@
 import { t } from '../../../i18n/index.js';
 
-function aboutSignal({ phase, signal, alert, check }) {
-  const isTracking = phase === 'open' && signal.isLocationAllowed !== false;
-  // With GPS off, the system soon stops running an app that is out of sight.
-  if (!isTracking && alert?.stage === 'unsent') return t('ride.warning.keepOpen');
+/** With GPS off, the system soon stops running an app that is out of sight. */
+function aboutBeingUntracked({ alert, check }) {
+  if (alert?.stage === 'unsent') return t('ride.warning.keepOpen');
+  if (alert?.isPressing && alert.stage !== 'refused') return t('ride.warning.keepOpenForNews');
   // The headline says so itself, unless something more pressing has taken its place.
-  if (!isTracking) return (check || alert?.isPressing) && t('ride.warning.trackingOff');
+  return (check || alert?.isPressing) && t('ride.warning.trackingOff');
+}
+
+function aboutSignal({ signal }) {
+  if (signal.hasGpsStarted === false) return t('ride.warning.notStarted');
   if (signal.connection === 'failing' || signal.connection === 'lost') {
     return t('ride.warning.offline', { count: signal.waitingFixes });
   }
@@ -23,5 +27,6 @@ function aboutAlert({ alert, check, unsentAnswer }) {
 export function warningOf(status) {
   if (status.signedOutBy) return status.alert ? t('ride.warning.helpCutOff') : '';
   const aboutLeaving = status.isLeaveUnsent && t('ride.warning.leaveUnsent');
-  return [aboutLeaving, aboutAlert(status), aboutSignal(status)].filter(Boolean).join(' ');
+  const aboutTracking = status.isTracking ? aboutSignal(status) : aboutBeingUntracked(status);
+  return [aboutLeaving, aboutAlert(status), aboutTracking].filter(Boolean).join(' ');
 }
