@@ -1,8 +1,8 @@
 // What there is to say about a ride, by topic, as the announcer takes it.
 import { SECOND_MS } from '@lanterne/shared/constants';
+import { isBatteryLow } from '@lanterne/shared/rules';
 import { formatDay, formatTime } from '../../i18n/format.js';
 import { t } from '../../i18n/index.js';
-import { isLow } from './recorder.js';
 
 const RECHARGED_LEVEL = 0.25;
 /** The stop check's words, by the time left. */
@@ -103,7 +103,7 @@ function aboutConnection({ phase, signal }, _now, lastKey) {
 }
 
 function aboutBattery({ phase, signal: { battery } }) {
-  if (phase === 'open' && isLow(battery)) return message('batteryLow');
+  if (phase === 'open' && isBatteryLow(battery)) return message('batteryLow');
   return battery >= RECHARGED_LEVEL ? { key: 'charged' } : null;
 }
 

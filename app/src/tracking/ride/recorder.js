@@ -2,19 +2,17 @@ import {
   FIX_EVERY_M,
   FIX_EVERY_MS,
   LOW_BATTERY_FIX_EVERY_MS,
-  LOW_BATTERY_LEVEL,
   WORST_ACCURACY_M,
 } from '@lanterne/shared/constants';
 import { distanceM } from '@lanterne/shared/geo';
+import { isBatteryLow } from '@lanterne/shared/rules';
 import { createGapFiller, GPS_LOST_AFTER_MS, isUsable } from '../readings.js';
 import { isInside } from './window.js';
-
-export const isLow = battery => battery !== null && battery < LOW_BATTERY_LEVEL;
 
 function isDue(last, reading) {
   if (!last) return true;
   const sinceMs = Math.abs(reading.at - last.at);
-  if (isLow(reading.battery)) return sinceMs >= LOW_BATTERY_FIX_EVERY_MS;
+  if (isBatteryLow(reading.battery)) return sinceMs >= LOW_BATTERY_FIX_EVERY_MS;
   return sinceMs >= FIX_EVERY_MS || distanceM(last, reading) >= FIX_EVERY_M;
 }
 
