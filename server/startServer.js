@@ -32,7 +32,12 @@ export async function startServer({ config, pool, clock, log, push = null }) {
   await ctx.relay.keepListening();
 
   const http = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, createApp(ctx));
-  await once(http.listen(config.port, config.host, CONNECTION_BACKLOG), 'listening');
+  await once(http.listen(config.port, config.host, CONNECTION_BACKLOG), 'listening').catch(
+    error => {
+      ctx.relay.stopListening();
+      throw error;
+    },
+  );
   const sockets = serveSockets(forCrowd(ctx), http);
   const rounds = startRounds(ctx);
 
