@@ -34,6 +34,7 @@ const DEVICE_LIBRARIES = {
   message: 'Use the devices that the entry point hands in.',
 };
 const REACT = { regex: '^react($|-)', message: 'Tracking runs with no screen.' };
+const NOT_IN_HERMES = "Tests and browsers have this, but the phone's engine does not.";
 
 const forbidImports = (files, patterns, ignores = []) => ({
   files,
@@ -100,6 +101,18 @@ export default [
           message: 'Take words from the translations.',
         },
       ],
+    },
+  },
+  {
+    files: ['app/src/**/*.{js,jsx}', 'packages/**/*.js'],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        { property: 'toSorted', message: NOT_IN_HERMES },
+        { property: 'groupBy', message: NOT_IN_HERMES },
+      ],
+      'no-restricted-globals': ['error', { name: 'TextDecoder', message: NOT_IN_HERMES }],
     },
   },
   forbidImports(['packages/**/*.js'], [TOOLING, APP, SERVER]),

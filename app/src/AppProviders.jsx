@@ -5,15 +5,22 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { Provider } from 'react-redux';
 import { CrashBoundary } from './components/CrashBoundary.jsx';
 import { RuntimeContext } from './data/runtimeHooks.js';
+import { UnreadableStorageScreen } from './screens/UnreadableStorageScreen.jsx';
 import { colors } from './theme/index.js';
 
 /** Hands the runtime to the screens, once what it saved has been read back. */
 export function AppProviders({ runtime, children }) {
-  const [isReady, setIsReady] = useState(false);
+  const [storage, setStorage] = useState('reading');
   const { report } = runtime.devices.crashReports;
 
   useEffect(() => {
-    runtime.ready.catch(report).then(() => setIsReady(true));
+    runtime.ready.then(
+      () => setStorage('read'),
+      error => {
+        report(error);
+        setStorage('unreadable');
+      },
+    );
   }, [runtime, report]);
 
   return (
@@ -21,7 +28,10 @@ export function AppProviders({ runtime, children }) {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <RuntimeContext value={runtime}>
           <Provider store={runtime.store}>
-            <CrashBoundary onCrash={report}>{isReady && children}</CrashBoundary>
+            <CrashBoundary onCrash={report}>
+              {storage === 'read' && children}
+              {storage === 'unreadable' && <UnreadableStorageScreen />}
+            </CrashBoundary>
           </Provider>
         </RuntimeContext>
       </SafeAreaProvider>
