@@ -23,7 +23,7 @@ function serverUrl() {
 }
 
 /** Runs one statement outside any of our databases. */
-export async function administer(sql) {
+async function administer(sql) {
   const pool = createPool(serverUrl());
   try {
     return await pool.query(sql);

@@ -1,9 +1,20 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { build, createServer, preview } from 'vite';
+import { build, createLogger, createServer, preview } from 'vite';
 
 const repository = path.join(import.meta.dirname, '..');
+
+/** Closing a tab resets its socket, which Vite's proxy would print as an error. */
+function createQuietLogger() {
+  const logger = createLogger('warn', { allowClearScreen: false });
+  return {
+    ...logger,
+    error(message, options) {
+      if (!['ECONNRESET', 'EPIPE'].includes(options?.error?.code)) logger.error(message, options);
+    },
+  };
+}
 
 async function serveBuilt(config) {
   const outDir = await mkdtemp(path.join(tmpdir(), 'lanterne-'));
@@ -27,13 +38,16 @@ export async function servePage({
   middleware = (_req, _res, next) => next(),
 }) {
   const addMiddleware = ({ middlewares }) => void middlewares.use(middleware);
-  const serving = { port, proxy: { [`^/(?!${name}([/?]|$))`]: { target: apiUrl, ws: true } } };
+  // Vite keeps / too, which it redirects to the page.
+  const apiPaths = `^/(?!(${name})?([/?]|$))`;
+  const serving = { port, proxy: { [apiPaths]: { target: apiUrl, ws: true } } };
   const config = {
     configFile: path.join(repository, 'app/web/vite.config.mjs'),
     root: path.join(repository, folder),
     cacheDir: path.join(repository, 'node_modules/.vite', name),
     base: `/${name}`,
     logLevel: 'warn',
+    customLogger: createQuietLogger(),
     server: serving,
     preview: serving,
     plugins: [

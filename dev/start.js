@@ -14,16 +14,21 @@ import { createRunningClock } from './standIns/clock.js';
 
 const SMALLEST_FIELD = 20;
 
+const stopAsked = new Promise(resolve => {
+  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => resolve());
+});
+
+const describeBib = ({ bib, name, remark, guardianUrl }) =>
+  [`  bib ${bib}, ${name}`, remark && `(${remark})`, guardianUrl].filter(Boolean).join(' ');
+
 const describeEvent = ({ name, code, spareBibs, spareStaff }) =>
   [
     `${name}: event code ${code}`,
-    ...spareBibs.map(
-      each => `  bib ${each.bib}, ${each.name}${each.remark ? ` (${each.remark})` : ''}`,
-    ),
+    ...spareBibs.map(describeBib),
     ...spareStaff.map(each => `  staff code ${each.staffCode} (${each.name})`),
   ].join('\n');
 
-async function start(closers) {
+async function runUntilStopped(closers) {
   const { values } = parseArgs({
     options: {
       riders: { type: 'string', default: '300' },
@@ -44,18 +49,22 @@ async function start(closers) {
     settings,
   });
   closers.push(server.close);
-  const demo = await startDemo(server, riders);
+  // A large field takes a while to sign in, and Ctrl-C should not wait for it.
+  const demo = await Promise.race([startDemo(server, riders), stopAsked]);
+  if (!demo) return;
   closers.push(demo.stop);
 
   const shared = { apiUrl: server.url, isBuilt: values.built };
   const hq = await servePage({ ...shared, name: 'hq', folder: 'app/web', port: port && port + 1 });
   closers.push(hq.close);
+  // Vite would end the process on SIGTERM before the database is dropped.
+  for (const listener of process.listeners('SIGTERM').slice(1)) process.off('SIGTERM', listener);
   const phone = await servePage({
     ...shared,
     name: 'phone',
     folder: 'dev/preview',
     port: port && port + 2,
-    middleware: demoControl(server, demo),
+    middleware: demoControl(server, demo, hq.url),
   });
   closers.push(phone.close);
 
@@ -68,25 +77,17 @@ API            ${server.url}
 ${demo.events.map(describeEvent).join('\n\n')}
 
 Ctrl-C stops everything and deletes the demo's database.`);
+  await stopAsked;
 }
 
 const closers = [];
-const stopAsked = new Promise(resolve =>
-  process.on('SIGINT', resolve).on('SIGTERM', resolve).on('SIGHUP', resolve),
-);
 let exitCode = 0;
 try {
-  await start(closers);
-  // Vite would end the process on SIGTERM before the database is dropped.
-  process
-    .listeners('SIGTERM')
-    .slice(1)
-    .forEach(listener => process.off('SIGTERM', listener));
-  await stopAsked;
+  await runUntilStopped(closers);
 } catch (error) {
   console.error(
     error.code === 'EADDRINUSE'
-      ? `Port ${error.port} is in use. Try: npm run dev -- --port 5000`
+      ? `Port ${error.port} is in use. Try: npm run dev -- --port ${error.port + 100}`
       : error.message,
   );
   exitCode = 1;

@@ -1,15 +1,15 @@
-/** Middleware for the phone preview: it reads the demo's clock and events, and moves the clock on. */
-export function demoControl(server, demo) {
+import { pick } from 'es-toolkit';
+import { ADMIN_LOGIN } from '../logins.js';
+
+/** Middleware for the phone preview: what its controls read from the demo, and do to it. */
+export function demoControl(server, demo, hqUrl) {
   const answers = {
+    '/demo/hq': () => ({ url: hqUrl, ...ADMIN_LOGIN }),
+    '/demo/put-trail-run-back': demo.putTrailRunBack,
     '/demo/events': () =>
-      demo.events.map(({ name, code, points, previewFromM, spareBibs, spareStaff }) => ({
-        name,
-        code,
-        points,
-        previewFromM,
-        spareBibs,
-        spareStaff,
-      })),
+      demo.events.map(event =>
+        pick(event, ['name', 'code', 'endAt', 'points', 'previewFromM', 'spareBibs', 'spareStaff']),
+      ),
     '/demo/clock': async (req, query) => {
       if (req.method === 'POST')
         await demo.advance(Math.max(0, Number(query.get('advanceMs')) || 0));

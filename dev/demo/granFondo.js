@@ -1,4 +1,4 @@
-// The demo's main event: two hours old, with trouble about to show.
+// The demo's main event: its leaders are nearly home, and trouble is about to show.
 import { HOUR_MS, MAX_PARTICIPANTS, MINUTE_MS, SECOND_MS } from '@lanterne/shared/constants';
 import { layOutEvent } from './layOut.js';
 import { chance, guardianOf, minor, person } from './people.js';
@@ -39,7 +39,7 @@ function storiesOf({ course, startAt }, now) {
 }
 
 export async function startGranFondo(server, fieldSize) {
-  const startAt = Math.floor((server.now() - 2 * HOUR_MS) / MINUTE_MS) * MINUTE_MS;
+  const startAt = Math.floor((server.now() - 100 * MINUTE_MS) / MINUTE_MS) * MINUTE_MS;
   const numbers = Array.from(
     { length: Math.min(fieldSize, MAX_PARTICIPANTS - SPARE_BIBS.length) },
     (_, index) => index + 1,

@@ -25,11 +25,12 @@ export async function startDemo(server, fieldSize) {
   }
 
   await reportAll();
-  const events = [granFondo, await prepareTrailRun(server)];
+  const trailRun = await prepareTrailRun(server);
   const reporting = keepReporting();
 
   return {
-    events,
+    events: [granFondo, trailRun],
+    putTrailRunBack: trailRun.putBack,
     /** Moves the clock on, and the field with it. Keep each step below the signal-loss limit. */
     async advance(ms) {
       await server.pass(ms);

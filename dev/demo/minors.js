@@ -28,8 +28,8 @@ export async function addMinors(server, event) {
   }
 
   await add('guardian not asked');
-  const awaited = await add('answer as their guardian at');
-  awaited.remark += ` ${(await answer(awaited)).url} `;
+  const awaited = await add('guardian yet to answer');
+  awaited.guardianUrl = (await answer(awaited)).url;
   await answer(await add('guardian agreed by link'), 'agree');
   await recordForm(await add(`signed form, led by bib ${LEADER.guardianBib}`), LEADER);
   await answer(await add('guardian refused'), 'refuse');

@@ -6,10 +6,18 @@ import { chance } from './people.js';
 
 const OLD_FIX_EVERY_MS = 2 * MINUTE_MS;
 const GPS_NOISE_M = 6;
+const NO_GPS_MS = 8 * MINUTE_MS;
+const DETOUR_MS = 30 * MINUTE_MS;
+const DETOUR_M = 900;
+
+/** How far a detour has led from the course after `ms`. It comes back in the end. */
+const detourM = ms =>
+  ms > 0 && ms < DETOUR_MS ? DETOUR_M * Math.sin((Math.PI * ms) / DETOUR_MS) : 0;
 
 /**
  * A participant's phone that uses the real API. `story` says how their day goes: `speedMps`, and
- * any of `stopsAt`, `silentFrom`, `noGpsFrom`, `straysFrom`, `helpAt` and `battery`.
+ * any of `stopsAt`, `silentFrom`, `noGpsFrom`, `straysFrom`, `helpAt` and `battery`. Someone who
+ * has stopped rides on once their alert is closed.
  */
 export async function createSimulatedRider(server, event, { bib, name, isMinor }, story) {
   const login = { eventCode: event.code, bib, name, deviceId: `simulated ${bib}` };
@@ -18,14 +26,17 @@ export async function createSimulatedRider(server, event, { bib, name, isMinor }
   await phone.call('giveConsent', { id: participant.id, guardianConfirmed: isMinor });
 
   let { helpAt } = story;
+  let hadAlert = false;
+  let ridesOnAt = Infinity;
   let nextFixAt = event.startAt;
   let seq = 0;
   let isOver = false;
 
   function fixAt(t) {
-    const isStopped = t >= story.stopsAt;
-    const alongM = (story.speedMps * ((isStopped ? story.stopsAt : t) - event.startAt)) / 1000;
-    const strayedM = t > story.straysFrom ? Math.min((t - story.straysFrom) / 200, 900) : 0;
+    const isStopped = t >= story.stopsAt && t < ridesOnAt;
+    const stoodMs = t >= story.stopsAt ? Math.min(t, ridesOnAt) - story.stopsAt : 0;
+    const alongM = (story.speedMps * (t - stoodMs - event.startAt)) / 1000;
+    const strayedM = detourM(t - story.straysFrom);
     const noise = salt => strayedM + GPS_NOISE_M * (chance(seq, salt + Number(bib)) - 0.5);
     return {
       seq: (seq += 1),
@@ -39,8 +50,9 @@ export async function createSimulatedRider(server, event, { bib, name, isMinor }
 
   function fixesUntil(now) {
     const fixes = [];
-    while (nextFixAt <= Math.min(now, story.silentFrom ?? now, story.noGpsFrom ?? now)) {
-      fixes.push(fixAt(nextFixAt));
+    while (nextFixAt <= Math.min(now, story.silentFrom ?? now)) {
+      const lacksGps = nextFixAt > story.noGpsFrom && nextFixAt < story.noGpsFrom + NO_GPS_MS;
+      if (!lacksGps) fixes.push(fixAt(nextFixAt));
       nextFixAt += now - nextFixAt > TRAIL_MS ? OLD_FIX_EVERY_MS : FIX_EVERY_MS;
     }
     return fixes;
@@ -51,8 +63,10 @@ export async function createSimulatedRider(server, event, { bib, name, isMinor }
     const now = server.now();
     const fixes = isOver ? [] : fixesUntil(now);
     if (isOver || (story.silentFrom && fixes.length === 0)) return;
-    const { status } = await phone.send('uploadFixes', { fixes });
+    const { status, body } = await phone.send('uploadFixes', { fixes });
     isOver = status >= 400 && status < 500;
+    if (hadAlert && body.state === 'tracking') ridesOnAt = Math.min(ridesOnAt, now);
+    hadAlert ||= body.state === 'alerting';
     if (now >= helpAt) {
       helpAt = undefined;
       await phone.send('requestHelp');

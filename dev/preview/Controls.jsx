@@ -39,7 +39,6 @@ function PhoneControls({ preview }) {
         choices={{
           Ride: () => preview.setRiding(true),
           Stop: () => preview.setRiding(false),
-          'Skip to the last 400 m': preview.skipToFinish,
         }}
       />
       <Group
@@ -52,7 +51,14 @@ function PhoneControls({ preview }) {
         choices={{
           '1 min': () => preview.advance(MINUTE_MS),
           '5 min': () => preview.advance(5 * MINUTE_MS),
+          'To my finish': preview.rideToFinish,
           "To the event's end": preview.advanceToEnd,
+        }}
+      />
+      <Group
+        title="Trail Run"
+        choices={{
+          'Start in 31 min': () => fetch('/demo/put-trail-run-back', { method: 'POST' }),
         }}
       />
       <Group
@@ -77,6 +83,14 @@ function PhoneControls({ preview }) {
   );
 }
 
+function NewTab({ href, children }) {
+  return (
+    <a href={href} target="_blank" rel="noreferrer">
+      {children}
+    </a>
+  );
+}
+
 function Logins({ event }) {
   return (
     <>
@@ -84,21 +98,22 @@ function Logins({ event }) {
       <p>
         Event code <b>{event.code}</b>
       </p>
-      {event.spareBibs.map(({ bib, name, remark }) => (
+      {event.spareBibs.map(({ bib, name, remark, guardianUrl }) => (
         <p key={bib}>
-          Bib <b>{bib}</b> <b>{name}</b> {remark}
+          Bib <b>{bib}</b>, <b>{name}</b> {remark && `(${remark})`}{' '}
+          {guardianUrl && <NewTab href={guardianUrl}>Answer as their guardian</NewTab>}
         </p>
       ))}
       {event.spareStaff.map(({ staffCode, name }) => (
         <p key={staffCode}>
-          Staff code <b>{staffCode}</b> {name}
+          Staff code <b>{staffCode}</b> ({name})
         </p>
       ))}
     </>
   );
 }
 
-export function Controls({ events }) {
+export function Controls({ events, hq }) {
   const frame = useRef(null);
   const [size, setSize] = useState(Object.keys(SIZES)[innerHeight < 900 ? 1 : 0]);
   const [, redraw] = useReducer(count => count + 1, 0);
@@ -116,7 +131,14 @@ export function Controls({ events }) {
     <main className="preview">
       <section>
         <h1>Phone preview</h1>
-        <p>The app on a simulated phone. Each browser tab is one phone.</p>
+        <p>
+          The app on a simulated phone, one to a tab.{' '}
+          <NewTab href={location.pathname}>Open another phone</NewTab>
+        </p>
+        <h2>HQ</h2>
+        <p>
+          <NewTab href={hq.url}>Open HQ</NewTab> as <b>{hq.email}</b>, password <b>{hq.password}</b>
+        </p>
         {events.map(event => (
           <Logins key={event.code} event={event} />
         ))}

@@ -12,7 +12,8 @@
   font-size: 14px;
 
   section {
-    width: 320px;
+    flex: 1 1 220px;
+    max-width: 380px;
   }
   iframe {
     border: 8px solid #262a33;
@@ -41,7 +42,13 @@
   }
   b {
     color: #14161a;
+    white-space: nowrap;
     user-select: all;
+  }
+  a {
+    color: #1f45c4;
+    font-weight: 700;
+    white-space: nowrap;
   }
   fieldset {
     display: flex;
@@ -57,6 +64,7 @@
     border-radius: 999px;
     background: #fff;
     color: inherit;
+    font-family: inherit;
     font-size: 13px;
     font-weight: 700;
     cursor: pointer;

@@ -18,5 +18,6 @@ if (new URLSearchParams(location.search).has('screen')) {
   window.preview = await startPreviewPhone(events);
   root.render(<PhoneApp runtime={window.preview.runtime} />);
 } else {
-  root.render(<Controls events={events} />);
+  const hq = await (await fetch('/demo/hq')).json();
+  root.render(<Controls events={events} hq={hq} />);
 }

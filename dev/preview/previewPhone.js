@@ -5,11 +5,11 @@ import { createPhoneRuntime } from '../../app/src/phoneRuntime.js';
 import { walkAlong } from '../demo/course.js';
 import { createStandInPhone } from '../standIns/phone.js';
 
-const SPEED_MPS = 8;
+const USUAL_MPS = 8;
+const DASH_MPS = 30;
 const SHORTEST_STEP_MS = 10 * SECOND_MS;
 const LONGEST_STEP_MS = 4 * MINUTE_MS;
 const UPLOAD_TIME_MS = 100;
-const BEFORE_FINISH_M = 400;
 
 /** The real app on a stand-in phone, which rides along the course of whichever event it joins. */
 export async function startPreviewPhone(events) {
@@ -25,6 +25,7 @@ export async function startPreviewPhone(events) {
   };
   let aheadMs = 0;
   let movedAt = null;
+  let ridingMps = USUAL_MPS;
 
   const clock = { now: () => Date.now() + aheadMs };
   async function readClock(advanceMs) {
@@ -50,11 +51,13 @@ export async function startPreviewPhone(events) {
   });
   const course = () =>
     courses.find(({ code }) => code === runtime.session.get()?.event?.code) ?? courses[0];
+  const times = () => runtime.ride.get().ride?.window ?? runtime.session.get()?.event ?? course();
+  const msUntil = name => Date.parse(times()[name]) - clock.now();
 
   async function move() {
-    const hasStarted = clock.now() >= Date.parse(runtime.ride.get().ride?.window.startAt);
-    const isMoving = rider.isRiding && hasStarted && phone.gps.isOn();
-    const speedMps = isMoving ? SPEED_MPS : 0;
+    const isMoving =
+      rider.isRiding && runtime.ride.get().phase === 'open' && msUntil('startAt') < 0;
+    const speedMps = isMoving ? ridingMps : 0;
     rider.travelledM += (speedMps * (clock.now() - (movedAt ?? clock.now()))) / SECOND_MS;
     movedAt = clock.now();
     sessionStorage.preview = JSON.stringify({ ...rider, location: phone.settings.location });
@@ -72,6 +75,27 @@ export async function startPreviewPhone(events) {
     }
   }
 
+  const metresToGo = () => course().lengthM - course().previewFromM - rider.travelledM;
+
+  async function rideFor(ms, speedMps) {
+    rider.isRiding = true;
+    ridingMps = speedMps;
+    await advance(ms);
+    ridingMps = USUAL_MPS;
+  }
+
+  /** The rules would not believe a jump, so the rest is ridden, at a car's speed. */
+  async function rideToFinish() {
+    await advance(msUntil('startAt'));
+    await rideFor((metresToGo() / DASH_MPS) * SECOND_MS, DASH_MPS);
+  }
+
+  /** Slowly enough to be still out when the event ends. */
+  function advanceToEnd() {
+    const leftMs = msUntil('endAt');
+    return rideFor(leftMs, Math.min(USUAL_MPS, (0.9 * metresToGo()) / (leftMs / SECOND_MS)));
+  }
+
   function setOnline(isOnline) {
     rider.isOnline = isOnline;
     return phone.network.set(isOnline ? 'online' : 'offline');
@@ -87,11 +111,7 @@ export async function startPreviewPhone(events) {
     advance,
     setOnline,
     setRiding: isRiding => Object.assign(rider, { isRiding }),
-    skipToFinish: () =>
-      Object.assign(rider, {
-        isRiding: true,
-        travelledM: course().lengthM - course().previewFromM - BEFORE_FINISH_M,
-      }),
-    advanceToEnd: () => advance(Date.parse(runtime.session.get()?.event?.endAt) - clock.now()),
+    rideToFinish,
+    advanceToEnd,
   };
 }
