@@ -3,6 +3,7 @@ import { useDevices } from '../../data/runtimeHooks.js';
 import { t } from '../../i18n/index.js';
 import { colors } from '../../theme/index.js';
 import { Tone } from '../Tone.jsx';
+import { controlBoxesOf } from './buttonArea.js';
 import { CentreAction } from './CentreAction.jsx';
 import { located } from './layers/people.js';
 import { MapControls } from './MapControls.jsx';
@@ -70,7 +71,11 @@ export function CourseMap({
     hasZoomButtons,
     hasWholeZooms: Map.hasWholeZooms,
   });
-  const layers = useLayers(props, lens.view, { showsPieces, dotLimit: Map.dotLimit });
+  const layers = useLayers(props, lens.view, {
+    showsPieces,
+    dotLimit: Map.dotLimit,
+    controls: lens.view && controlBoxesOf(lens.view, padding, hasZoomButtons),
+  });
   const { markers, onPress } = useTouches(props, layers, lens);
 
   function pressCentre() {

@@ -40,7 +40,7 @@ const badges = {
     ...(isBusy && { fill: colors.panel, rim: accent }),
     ...(isOld && { fill: colors.panel, rim: colors.slate, ink: colors.mist }),
     icon: kind === 'medic' ? Cross : UserRound,
-    corner: 9,
+    isSquare: true,
   }),
   handle: ({ kind }) =>
     kind === 'place'
@@ -53,7 +53,7 @@ const badges = {
 };
 
 function Arrow({ headingDeg }) {
-  const size = plainSizeOf('arrow');
+  const size = plainSizeOf({ symbol: 'arrow' });
   return (
     <Svg width={size} height={size} viewBox="-8 -8 16 16">
       <Path d="M0-6.5 5.5 5 0 2.5-5.5 5Z" fill={colors.white} transform={`rotate(${headingDeg})`} />
@@ -61,11 +61,11 @@ function Arrow({ headingDeg }) {
   );
 }
 
-function Badge({ size, fill, rim, ink = colors.ink, icon: Icon, isSolid, corner, count, isOld }) {
+function Badge({ size, fill, rim, ink = colors.ink, icon: Icon, isSolid, isSquare, count, isOld }) {
   const paint = {
     width: size,
     height: size,
-    borderRadius: corner ?? corners.round,
+    borderRadius: isSquare ? size / 3 : corners.round,
     borderWidth: rim ? 2 : 1,
     borderColor: rim ?? colors.map,
     backgroundColor: fill,
@@ -93,7 +93,7 @@ function Badge({ size, fill, rim, ink = colors.ink, icon: Icon, isSolid, corner,
 export function MarkerSymbol({ look }) {
   const { symbol, headingDeg } = look;
   if (symbol === 'arrow') return <Arrow headingDeg={headingDeg} />;
-  return <Badge size={plainSizeOf(symbol)} {...badges[symbol](look)} />;
+  return <Badge size={plainSizeOf(look)} {...badges[symbol](look)} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { t } from '../../i18n/index.js';
-import { colors, space, textStyles } from '../../theme/index.js';
+import { colors, corners, faded, space, textStyles } from '../../theme/index.js';
 import { Text } from '../Text.jsx';
 import { metresPerPixel } from './camera.js';
 import { formatRoundDistance, roundDistanceBelow } from './roundDistances.js';
@@ -26,7 +26,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
-    marginLeft: space.sm,
+    paddingHorizontal: space.sm,
+    borderRadius: corners.round,
+    backgroundColor: faded(colors.map, 0.72),
     // The corner below belongs to the credit of whoever made the base map.
     marginBottom: space.xl,
     pointerEvents: 'none',

@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { metresPerPixel } from './camera.js';
 import { courseMarks } from './layers/courseMarks.js';
 import { draftHandles } from './layers/draft.js';
 import { fieldLayers } from './layers/field.js';
@@ -7,8 +8,11 @@ import { peopleMarkers } from './layers/people.js';
 import { placeMarkers } from './layers/places.js';
 import { layoutShapes, passingShapes } from './layers/shapes.js';
 
+// A course drawn shorter than this, in points, is seen from afar.
+const DISTANT_COURSE = 1000;
+
 /** Turns what `CourseMap` is given into the `shapes`, `dots` and `markers` for one view. */
-export function useLayers(content, view, { showsPieces, dotLimit }) {
+export function useLayers(content, view, { showsPieces, dotLimit, controls }) {
   const { layout, dots, draft, selectedId, showsAidRadius } = content;
   const course = layout?.course;
 
@@ -23,20 +27,20 @@ export function useLayers(content, view, { showsPieces, dotLimit }) {
   );
   if (!view) return { shapes: [], dots: [], markers: [] };
 
+  const isDistant = Boolean(course) && course.lengthM / metresPerPixel(view) < DISTANT_COURSE;
   const markers = [
     ...placeMarkers(layout, view, selectedId),
     ...field.markers,
     ...peopleMarkers(content),
     ...draftHandles(draft),
-  ].map(marker =>
-    marker.target && marker.target.id === selectedId
-      ? { ...marker, look: { ...marker.look, isSelected: true } }
-      : marker,
-  );
+  ].map(marker => {
+    const isSelected = Boolean(marker.target) && marker.target.id === selectedId;
+    return { ...marker, look: { ...marker.look, isDistant, ...(isSelected && { isSelected }) } };
+  });
 
   return {
     shapes: [...fixedShapes, ...passingShapes(content)],
     dots: field.dots,
-    markers: arrangeLabels(markers, alongCourse, view),
+    markers: arrangeLabels(markers, { ...alongCourse, controls }, view),
   };
 }

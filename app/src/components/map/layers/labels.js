@@ -98,12 +98,13 @@ function fittingMarks(marks, room) {
 
 /**
  * Every one of `markers` is kept, and loses its label where there is no room. The label of an
- * alert, or of what is selected, may instead cover something less important.
+ * alert, or of what is selected, may instead cover something less important. `controls` are the
+ * boxes that lie over the map.
  */
-export function arrangeLabels(markers, { marks, trace }, view) {
+export function arrangeLabels(markers, { marks, trace, controls = [] }, view) {
   const ranked = highestFirst(markers);
   const symbols = ranked.map(marker => symbolBox(marker, view));
-  const taken = symbols.filter(symbol => isInReach(view, symbol));
+  const taken = [...controls, ...symbols.filter(symbol => isInReach(view, symbol))];
   const room = { taken, trace, view };
   const fullAt = taken.length + MOST_LABELS;
 
@@ -117,6 +118,9 @@ export function arrangeLabels(markers, { marks, trace }, view) {
       const asImportant = taken.filter(other => other.level >= symbol.level);
       box = labelBox(look.label, symbol, { ...room, taken: asImportant });
     }
+    // From afar there is no pan to come that would show the rest of a name.
+    const isHalfShown = box && look.isDistant && isCutOff(box, view);
+    if (isHalfShown && symbol.level <= levelOf({ symbol: 'responder' })) return marker;
     if (box) taken.push(box);
     return withSide(marker, box);
   });

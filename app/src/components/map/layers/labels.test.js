@@ -31,6 +31,18 @@ test('a label keeps off the course', () => {
   expect(sideOf('Aid', arrange([marker('aid', 'Aid', 200, 300)], { trace }))).toBe('above');
 });
 
+test("a label keeps out from under the map's buttons", () => {
+  const controls = [{ x: 250, y: 300, width: 60, height: 60 }];
+
+  expect(sideOf('Aid', arrange([marker('aid', 'Aid', 200, 300)], { controls }))).toBe('left');
+});
+
+test('from afar a responder is drawn smaller, and an alert is not', () => {
+  const shrinks = symbol => frameOf({ symbol, isDistant: true }).width < frameOf({ symbol }).width;
+
+  expect(['responder', 'alert', 'stopped'].filter(shrinks)).toEqual(['responder']);
+});
+
 test('a place in a crowd stays, without its label', () => {
   expect(sideOf('Aid', arrange([...crowd, marker('aid', 'Aid', 200, 300)]))).toBeUndefined();
 });

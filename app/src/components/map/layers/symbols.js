@@ -19,14 +19,17 @@ const SIZES = {
   handle: 44,
   alert: 44,
 };
+// When the whole course is drawn small, these would hide it and the field at their full size.
+const DISTANT_SIZES = { zone: 18, post: 16, aid: 18, start: 20, finish: 20, responder: 20 };
 const ORDER = Object.keys(SIZES);
 const SELECTION_RING = 7;
 
-export const plainSizeOf = symbol => SIZES[symbol];
+export const plainSizeOf = ({ symbol, isDistant }) =>
+  (isDistant && DISTANT_SIZES[symbol]) || SIZES[symbol];
 
 /** An alert's halo already has room for the ring that marks the selection. */
-export const sizeOf = ({ symbol, isSelected }) =>
-  SIZES[symbol] + (isSelected && symbol !== 'alert' ? 2 * SELECTION_RING : 0);
+export const sizeOf = look =>
+  plainSizeOf(look) + (look.isSelected && look.symbol !== 'alert' ? 2 * SELECTION_RING : 0);
 
 /**
  * A higher level covers a lower one. What is selected rises, but never above an alert, and an

@@ -18,7 +18,12 @@ export function MapPage({ map, overMap, underMap, panelKey, footer, children }) 
     <View style={[styles.page, isWide && styles.widePage]}>
       <Tone name="dark">
         <View style={[styles.map, isWide && styles.wideMap]}>
-          <CourseMap showsAidRadius padding={isWide ? undefined : UNDER_THE_PANEL} {...map} />
+          <CourseMap
+            showsAidRadius
+            hasZoomButtons={isWide}
+            padding={isWide ? undefined : UNDER_THE_PANEL}
+            {...map}
+          />
           {underMap}
           <View style={styles.overMap}>{overMap}</View>
           {!isWide && <BackButton kind="strong" style={styles.back} />}

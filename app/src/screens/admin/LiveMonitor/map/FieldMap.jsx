@@ -7,6 +7,7 @@ import { Button } from '../../../../components/Button.jsx';
 import { EmptyState } from '../../../../components/EmptyState.jsx';
 import { CourseMap } from '../../../../components/map/CourseMap.jsx';
 import { ElevationProfile } from '../../../../components/map/ElevationProfile.jsx';
+import { useIsWide } from '../../../../components/useIsWide.js';
 import { t } from '../../../../i18n/index.js';
 import { colors, sizes, space } from '../../../../theme/index.js';
 import { useOpen } from '../../EventWatch/useOpen.js';
@@ -46,6 +47,7 @@ function matching(people, { search, group }) {
 const Drawings = memo(function Drawings({ filter, hasProfile, top, right, bottom }) {
   const { layout, people, rows, responders, now } = useScene();
   const open = useOpen();
+  const isWide = useIsWide();
   const focus = useMapFocus();
   const pins = pinsOf(rows, focus.selectedId);
   const dots = dotsOf(people, {
@@ -63,6 +65,7 @@ const Drawings = memo(function Drawings({ filter, hasProfile, top, right, bottom
         alerts={pins}
         responders={responderPinsOf(responders, now)}
         padding={{ top, right, bottom }}
+        hasZoomButtons={isWide}
         onDotPress={id => open.participant(people.find(person => person.id === id))}
         onAlertPress={id => open.row(pins.find(pin => pin.id === id).row)}
         {...focus}
