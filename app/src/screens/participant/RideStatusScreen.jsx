@@ -27,6 +27,7 @@ export function RideStatusScreen() {
   }
 
   const hasReasonToCall = status.alert?.isPressing || CUT_OFF_PHASES.includes(status.phase);
+  const offersCalls = hasReasonToCall && !status.check;
   return (
     <Screen
       isFixed
@@ -36,10 +37,9 @@ export function RideStatusScreen() {
     >
       <TopBar status={status} onOpen={setSheet} />
       <StatusBlock status={status} onOpen={setSheet} />
-      {hasReasonToCall && !status.check ? (
+      <Facts status={status} isSmall={offersCalls} />
+      {offersCalls && (
         <Calls event={status.event} kind={status.answer === 'ok' ? 'soft' : 'strong'} />
-      ) : (
-        <Facts status={status} />
       )}
       <RiderButtons status={status} onOpen={setSheet} />
       {sheet && <RideSheet name={sheet} onClose={() => setSheet(null)} />}

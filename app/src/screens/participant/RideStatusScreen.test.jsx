@@ -157,6 +157,13 @@ describe('"Need help"', () => {
     expectShown('Help request sent');
   });
 
+  test('keeps the distance and the last upload in sight while it is pending', async () => {
+    await showRiding();
+    await holdHelp();
+    expectShown('Distance, km');
+    expectShown('Last upload');
+  });
+
   test('offers calls to HQ and the emergency number while it is pending', async () => {
     const { phone } = await showRiding();
     await holdHelp();
