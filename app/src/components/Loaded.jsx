@@ -1,10 +1,11 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { t } from '../i18n/index.js';
 import { space } from '../theme/index.js';
 import { Button } from './Button.jsx';
 import { EmptyState } from './EmptyState.jsx';
+import { Text } from './Text.jsx';
 import { useTone } from './Tone.jsx';
 
 /**
@@ -19,12 +20,12 @@ export function Loaded({ queries, children }) {
   const error = missing.find(query => query.isError && !query.isFetching)?.error;
   if (!error) {
     return (
-      <ActivityIndicator
-        aria-label={t('common.loading')}
-        size="large"
-        color={tone.accent}
-        style={styles.spinner}
-      />
+      <View style={styles.waiting}>
+        <ActivityIndicator aria-label={t('common.loading')} size="large" color={tone.accent} />
+        <Text aria-hidden color="muted">
+          {t('common.loading')}
+        </Text>
+      </View>
     );
   }
 
@@ -45,5 +46,11 @@ export function Loaded({ queries, children }) {
 }
 
 const styles = StyleSheet.create({
-  spinner: { flexGrow: 1, padding: space.page },
+  waiting: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.md,
+    padding: space.page,
+  },
 });

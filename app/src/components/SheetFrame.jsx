@@ -2,7 +2,7 @@ import X from 'lucide-react-native/icons/x';
 import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { t } from '../i18n/index.js';
-import { colors, corners, lifts, sizes, space } from '../theme/index.js';
+import { colors, corners, lifts, sizes, space, tones } from '../theme/index.js';
 import { Button } from './Button.jsx';
 import { Heading } from './Heading.jsx';
 import { SheetModal } from './SheetModal.jsx';
@@ -67,6 +67,12 @@ const styles = StyleSheet.create({
     paddingBottom: space.md,
   },
   title: { flex: 1, minHeight: sizes.touch, justifyContent: 'center' },
-  body: { gap: space.lg, padding: space.xl, paddingTop: space.xs },
-  footer: { gap: space.sm, padding: space.xl, paddingTop: space.xs },
+  body: { gap: space.lg, padding: space.xl, paddingTop: space.xs, paddingBottom: space.lg },
+  footer: {
+    gap: space.sm,
+    padding: space.xl,
+    paddingTop: space.md,
+    borderTopWidth: 1,
+    borderColor: tones.light.rule,
+  },
 });

@@ -10,6 +10,7 @@ export const sizes = {
   icon: 20,
   formWidth: 520,
   pageWidth: 1120,
+  sectionWidth: 1840,
   /** From this window width up, the administrator's screens use the HQ layout. */
   wideWindow: 1000,
 };

@@ -1,8 +1,9 @@
 import { useRef } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { formatCount } from '../../i18n/format.js';
 import { t } from '../../i18n/index.js';
 import { colors, corners, faded, space, tabular } from '../../theme/index.js';
+import { Strip } from '../Strip.jsx';
 import { Tappable } from '../Tappable.jsx';
 import { Text } from '../Text.jsx';
 import { useIsWide } from '../useIsWide.js';
@@ -41,14 +42,12 @@ export function CountTiles({ total, tiles, value, onChange }) {
     strip.current?.scrollTo({ x: Math.max(0, nativeEvent.layout.x - space.page), animated: false });
 
   return (
-    <ScrollView
+    <Strip
       ref={strip}
-      horizontal
       role="radiogroup"
       aria-label={t('common.filters.show')}
       showsHorizontalScrollIndicator={isWide}
-      keyboardShouldPersistTaps="handled"
-      style={[styles.strip, !isWide && styles.toTheEdges]}
+      style={!isWide && styles.toTheEdges}
       contentContainerStyle={[styles.tiles, !isWide && styles.inset]}
     >
       {[everyone, ...tiles].map(tile => (
@@ -60,12 +59,11 @@ export function CountTiles({ total, tiles, value, onChange }) {
           onPress={() => onChange(tile.value)}
         />
       ))}
-    </ScrollView>
+    </Strip>
   );
 }
 
 const styles = StyleSheet.create({
-  strip: { flexGrow: 0, flexShrink: 0 },
   toTheEdges: { marginHorizontal: -space.xl },
   tiles: { flexGrow: 1, gap: space.sm },
   inset: { paddingHorizontal: space.xl },

@@ -1,16 +1,14 @@
 import { FlatList, StyleSheet, View } from 'react-native';
-import { space } from '../../theme/index.js';
+import { sizes, space } from '../../theme/index.js';
 import { Screen } from '../Screen.jsx';
 import { useIsWide } from '../useIsWide.js';
 import { sortRows } from './sorting.js';
 import { Table } from './Table.jsx';
 
-const WIDEST = 1840;
-
 /** The ground for a ListPage, and for its loading and empty states. */
 export function ListScreen({ children }) {
   return (
-    <Screen isFixed maxWidth={WIDEST} style={useIsWide() ? styles.wide : styles.narrow}>
+    <Screen isFixed maxWidth={sizes.sectionWidth} style={useIsWide() ? styles.wide : styles.narrow}>
       {children}
     </Screen>
   );

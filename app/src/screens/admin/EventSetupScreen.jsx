@@ -3,6 +3,7 @@ import { Loaded } from '../../components/Loaded.jsx';
 import { Screen } from '../../components/Screen.jsx';
 import { useEventQuery, useLayoutQuery } from '../../data/eventQueries.js';
 import { useEventId } from '../../navigation/eventId.js';
+import { sizes } from '../../theme/index.js';
 import { Steps } from './EventSetup/Steps.jsx';
 
 export function EventSetupScreen() {
@@ -12,7 +13,7 @@ export function EventSetupScreen() {
   const isGone = eventQuery.error?.status === 404;
 
   return (
-    <Screen isFixed maxWidth={1600} style={styles.screen}>
+    <Screen isFixed maxWidth={sizes.sectionWidth} style={styles.screen}>
       <Loaded queries={[eventQuery, layoutQuery]}>
         {(event, layout) => <Steps event={event} layout={layout} isGone={isGone} />}
       </Loaded>

@@ -128,7 +128,7 @@ describe('the sheet', () => {
 });
 
 it.each([
-  ['before the window', -HOUR_MS, 'Tracking starts at 06:30'],
+  ['before the window', -HOUR_MS, 'Tracking from 06:30'],
   ['30 minutes before the end', 7.5 * HOUR_MS, '2 still out'],
   ['after the end', 8 * HOUR_MS, '2 unaccounted for'],
 ])('says what matters %s', async (_name, sinceStartMs, words) => {

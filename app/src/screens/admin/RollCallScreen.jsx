@@ -1,8 +1,9 @@
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import { Button } from '../../components/Button.jsx';
 import { EmptyState } from '../../components/EmptyState.jsx';
+import { Heading } from '../../components/Heading.jsx';
 import { Loaded } from '../../components/Loaded.jsx';
-import { ListScreen } from '../../components/table/ListPage.jsx';
+import { ListPage, ListScreen } from '../../components/table/ListPage.jsx';
 import {
   useAlertsQuery,
   useEventQuery,
@@ -38,7 +39,9 @@ export function RollCallScreen({ navigation }) {
           participants.length > 0 ? (
             <Boards records={{ event, participants, alerts, layout }} />
           ) : (
-            empty
+            <ListPage rows={[]} empty={empty}>
+              <Heading label={event.name} title={t('common.sections.RollCall')} />
+            </ListPage>
           )
         }
       </Loaded>

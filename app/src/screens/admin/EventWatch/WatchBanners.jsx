@@ -83,6 +83,7 @@ function useChildBanner() {
 /** Puts above a section whatever HQ must know wherever it is looking. */
 export function WatchBanners({ isInSight, children }) {
   const isMonitor = useRoute().name === 'Monitor';
+  const isWide = useIsWide();
   const insets = useSafeAreaInsets();
   const belowBanners = useMemo(() => ({ ...insets, top: 0 }), [insets]);
   const banners = Object.entries({
@@ -94,17 +95,20 @@ export function WatchBanners({ isInSight, children }) {
 
   const ground = {
     backgroundColor: isMonitor ? colors.night : colors.white,
-    paddingTop: insets.top + space.sm,
-    paddingRight: insets.right + space.sm,
-    paddingLeft: insets.left + space.sm,
+    paddingTop: insets.top,
+    paddingRight: insets.right,
+    paddingLeft: insets.left,
   };
+  const wideMargins = isMonitor ? styles.overMonitor : styles.overPage;
   return (
     <>
       {banners.length > 0 && (
-        <View style={[styles.banners, ground]}>
-          {banners.map(([key, banner]) => (
-            <Banner key={key} {...banner} />
-          ))}
+        <View style={ground}>
+          <View style={[styles.banners, isWide && wideMargins]}>
+            {banners.map(([key, banner]) => (
+              <Banner key={key} {...banner} />
+            ))}
+          </View>
         </View>
       )}
       <SafeAreaInsetsContext.Provider value={banners.length > 0 ? belowBanners : insets}>
@@ -115,5 +119,7 @@ export function WatchBanners({ isInSight, children }) {
 }
 
 const styles = StyleSheet.create({
-  banners: { gap: space.xs, paddingBottom: space.xs },
+  banners: { gap: space.xs, padding: space.sm, paddingBottom: space.xs },
+  overMonitor: { paddingRight: space.lg },
+  overPage: { paddingTop: space.md, paddingHorizontal: space.section, paddingBottom: 0 },
 });

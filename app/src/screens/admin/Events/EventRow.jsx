@@ -15,6 +15,10 @@ export function EventRow({ event, onPress }) {
   const isWide = useIsWide();
   const { status, participantCount: count, unclosedAlertCount } = event;
   const start = inEventZone(event.startAt, event);
+  const facts = [
+    t(`events.sports.${event.sport}`),
+    t('events.participants', { count, total: formatCount(count) }),
+  ];
 
   return (
     <Tappable onPress={onPress} style={styles.row}>
@@ -41,10 +45,7 @@ export function EventRow({ event, onPress }) {
               {formatSpan(event)}
             </Text>
             <Text variant="small" color="muted">
-              {joinFacts(
-                t(`events.sports.${event.sport}`),
-                t('events.participants', { count, total: formatCount(count) }),
-              )}
+              {isWide ? joinFacts(...facts) : facts.join('\n')}
             </Text>
           </View>
           <View style={styles.chips}>

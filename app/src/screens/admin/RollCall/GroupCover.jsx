@@ -64,7 +64,7 @@ export function GroupCover({ records, now, filters }) {
 }
 
 const styles = StyleSheet.create({
-  aside: { width: '16%' },
+  aside: { width: '16%', minWidth: 200 },
   title: { paddingVertical: 10 },
   group: { minHeight: sizes.touch, justifyContent: 'center', gap: space.xs, outlineOffset: -3 },
   words: { flexDirection: 'row', gap: space.sm },

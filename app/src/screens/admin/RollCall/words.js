@@ -34,7 +34,7 @@ export function rollCallDetailOf(person, { category, standing }) {
   const isExpected = category === 'unaccounted' || (category === 'not_started' && person.consentAt);
   const wasHeard = person.lastFixAt || person.positionsDeletedAt;
   return joinFacts(
-    TROUBLES.includes(standing) && t(`common.standing.${standing}`),
+    category !== 'on_course' && TROUBLES.includes(standing) && t(`common.standing.${standing}`),
     category === 'accounted_for' && person.accountedFor.note,
     category === 'not_started' && !person.consentAt && t(`roster.step.${signInStepOf(person)}`),
     isExpected && !wasHeard && t('rollCall.reasons.neverReported'),

@@ -1,6 +1,7 @@
 import { memo } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { standingLooks } from '../../../../components/looks.js';
+import { Strip } from '../../../../components/Strip.jsx';
 import { Tappable } from '../../../../components/Tappable.jsx';
 import { Text } from '../../../../components/Text.jsx';
 import { useIsWide } from '../../../../components/useIsWide.js';
@@ -21,7 +22,7 @@ const Count = memo(function Count({ standing, count, isSelected }) {
     <Tappable
       aria-label={t('monitor.header.count', { standing: name, total })}
       onPress={() => open.list(standing)}
-      style={[styles.count, isSelected && styles.selected]}
+      style={[styles.count, isWide && styles.roomy, isSelected && styles.selected]}
     >
       <View style={styles.name}>
         <View style={[styles.dot, { backgroundColor: standingLooks[standing].color }]} />
@@ -45,12 +46,7 @@ const Count = memo(function Count({ standing, count, isSelected }) {
 export function Counts() {
   const { people, selection } = useScene();
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={styles.strip}
-      contentContainerStyle={styles.counts}
-    >
+    <Strip style={styles.strip} contentContainerStyle={styles.counts}>
       {countsOf(people).map(({ standing, count }) => (
         <Count
           key={standing}
@@ -59,15 +55,15 @@ export function Counts() {
           isSelected={selection?.list === standing}
         />
       ))}
-    </ScrollView>
+    </Strip>
   );
 }
 
 const styles = StyleSheet.create({
-  strip: { flexGrow: 0 },
-  counts: { padding: space.xs },
-  count: { paddingHorizontal: space.md, paddingVertical: 2, borderRadius: corners.input },
-
+  strip: { flexShrink: 1 },
+  counts: { paddingHorizontal: space.sm, paddingVertical: space.xs },
+  count: { paddingHorizontal: space.sm, paddingVertical: 2, borderRadius: corners.input },
+  roomy: { paddingHorizontal: space.md },
   selected: { backgroundColor: colors.raised },
   name: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   dot: { width: space.sm, height: space.sm, borderRadius: corners.round },

@@ -20,7 +20,7 @@ export const statusColumn = statusOf => ({
 export const positionColumn = layout => ({
   key: 'position',
   title: t('rollCall.columns.position'),
-  flex: 3,
+  flex: 4,
   sortBy: ({ lat, distanceM }) => (lat === null ? null : distanceM),
   draw(person) {
     const where = whereaboutsOf(person, layout);

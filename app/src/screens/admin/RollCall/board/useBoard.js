@@ -39,7 +39,7 @@ export function useBoard({
       ...(isInTrouble ? standingLooks[standing] : categories[category]),
       category,
       standing,
-      label: t(`rollCall.categories.${category}`),
+      label: t(isInTrouble ? `common.standing.${standing}` : `rollCall.categories.${category}`),
       detail: detailOf(person, { category, standing, now }),
     };
   }
