@@ -6,14 +6,16 @@ import { t } from './index.js';
 export const describeKilometre = courseM =>
   courseM !== null && t('alert.place.kilometre', { km: formatKm(courseM) });
 
+export const describeLandmark = ({ name, distanceM }) =>
+  distanceM <= AID_RADIUS_M
+    ? t('alert.place.at', { name })
+    : t('alert.place.from', { name, distance: formatDistance(distanceM) });
+
 /** "km 58.4 · 300 m from Sawmill aid". */
 export function describePlace({ lat, courseM, placeName: name, placeDistanceM }) {
   if (lat === null) return t('alert.place.unknown');
-  const landmark =
-    placeDistanceM <= AID_RADIUS_M
-      ? t('alert.place.at', { name })
-      : t('alert.place.from', { name, distance: formatDistance(placeDistanceM) });
-  return joinFacts(describeKilometre(courseM), name && landmark) || t('alert.place.unnamed');
+  const landmark = name && describeLandmark({ name, distanceM: placeDistanceM });
+  return joinFacts(describeKilometre(courseM), landmark) || t('alert.place.unnamed');
 }
 
 export const describeBattery = ({ battery }) =>

@@ -4,7 +4,7 @@ import { nearestPlace } from '@lanterne/shared/rules';
 import { isOnlineWithoutGps } from '../../../data/freshness.js';
 import { formatDistance, joinFacts } from '../../../i18n/format.js';
 import { t } from '../../../i18n/index.js';
-import { describeKilometre } from '../../../i18n/phrases.js';
+import { describeKilometre, describeLandmark } from '../../../i18n/phrases.js';
 import { lacksGuardianConsent, signInStepOf } from '../shared/personStatus.js';
 import { TROUBLES } from './categories.js';
 
@@ -57,8 +57,6 @@ export function whereaboutsOf(person, layout) {
       offCourseM > OFF_COURSE_M &&
         t('alert.place.offCourse', { distance: formatDistance(offCourseM) }),
     ),
-    nearby:
-      place &&
-      t('alert.place.from', { distance: formatDistance(place.distanceM), name: place.name }),
+    nearby: place && describeLandmark(place),
   };
 }
