@@ -8,8 +8,14 @@ import { peopleMarkers } from './layers/people.js';
 import { placeMarkers } from './layers/places.js';
 import { layoutShapes, passingShapes } from './layers/shapes.js';
 
-// A course drawn shorter than this, in points, is seen from afar.
-const DISTANT_COURSE = 1000;
+const NARROW_MAP = 520;
+const SHORT_DRAWING = 1000;
+
+/** A straight course is a short drawing on any map, but only a narrow one is crowded by it. */
+const isSeenFromAfar = (course, view) =>
+  Boolean(course) &&
+  view.width < NARROW_MAP &&
+  course.lengthM / metresPerPixel(view) < SHORT_DRAWING;
 
 /** Turns what `CourseMap` is given into the `shapes`, `dots` and `markers` for one view. */
 export function useLayers(content, view, { showsPieces, dotLimit, controls }) {
@@ -27,7 +33,7 @@ export function useLayers(content, view, { showsPieces, dotLimit, controls }) {
   );
   if (!view) return { shapes: [], dots: [], markers: [] };
 
-  const isDistant = Boolean(course) && course.lengthM / metresPerPixel(view) < DISTANT_COURSE;
+  const isDistant = isSeenFromAfar(course, view);
   const markers = [
     ...placeMarkers(layout, view, selectedId),
     ...field.markers,
