@@ -1,8 +1,9 @@
 // Where a participant stands against their tracking window. Times are by the server's clock.
 import { DONE_STATES } from '@lanterne/shared/constants';
+import { isInWindow } from '@lanterne/shared/rules';
 
 export const isInside = ({ opensAt, endAt }, moment) =>
-  moment >= Date.parse(opensAt) && moment < Date.parse(endAt);
+  isInWindow({ opensAt: Date.parse(opensAt), endAt: Date.parse(endAt) }, moment);
 
 /** `signed_out`, `finished`, `withdrawn`, `ended`, `no_consent`, `waiting` or `open`. */
 export function phaseOf({ ride, signedOutBy, isLeaving }, clockNow) {
