@@ -17,18 +17,6 @@ export const findUploader = createLookup('id', {
  * changed since they were read. Gives their new version, or null when nothing was stored.
  */
 export async function saveUpload(db, participant, fixes) {
-  const {
-    id,
-    version,
-    state,
-    watch,
-    dueAt,
-    nextSeq,
-    droppedFixes,
-    battery,
-    lastContactAt,
-    isBibLocked,
-  } = participant;
   const saved = await queryRow(
     db,
     {
@@ -48,16 +36,16 @@ export async function saveUpload(db, participant, fixes) {
              SELECT version FROM saved`,
     },
     [
-      id,
-      version,
-      state,
-      watch,
-      dueAt,
-      nextSeq,
-      droppedFixes,
-      battery,
-      lastContactAt,
-      isBibLocked,
+      participant.id,
+      participant.version,
+      participant.state,
+      participant.watch,
+      participant.dueAt,
+      participant.nextSeq,
+      participant.droppedFixes,
+      participant.battery,
+      participant.lastContactAt,
+      participant.isBibLocked,
       JSON.stringify(fixes),
     ],
   );

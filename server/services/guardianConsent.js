@@ -110,7 +110,7 @@ export async function changeMinorFlag(tx, participant, isMinor, session) {
   await logConsent(tx, participant, {
     type: isMinor ? 'marked_minor' : 'marked_adult',
     method: 'organizer',
-    recordedBy: session && (await actorName(tx, session)),
+    recordedBy: await actorName(tx, session),
   });
   const changed = isMinor
     ? await endConsent(tx, participant, { isMinor })
